@@ -1,0 +1,1 @@
+"""Sends Mileflare's alerts through the operator's mail-to-SMS gateway."""

@@ -1,0 +1,58 @@
+"""The database connection, and everything that differs between SQLite and PostgreSQL."""
+
+import logging
+import sqlite3
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import event
+from sqlalchemy.dialects import postgresql, sqlite
+
+from .models import Base
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+logger = logging.getLogger(__name__)
+
+# Requests are greenlets on one thread, and SQLite blocks that thread while it waits for a lock.
+# A transaction must therefore end before any sleep or network call.
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = database_url
+    # hide_parameters keeps texts and numbers out of logged exceptions.
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"hide_parameters": True, "pool_pre_ping": True}
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    with app.app_context():
+        if is_sqlite():
+            event.listen(db.engine, "connect", configure_sqlite)
+
+
+def is_sqlite() -> bool:
+    return db.engine.dialect.name == "sqlite"
+
+
+def configure_sqlite(connection: sqlite3.Connection, _connection_record: object) -> None:
+    connection.execute("PRAGMA journal_mode = WAL")
+    connection.execute("PRAGMA synchronous = FULL")
+    connection.execute("PRAGMA foreign_keys = ON")
+    connection.execute("PRAGMA secure_delete = ON")
+
+
+def build_upsert(model: type[Base]) -> sqlite.Insert | postgresql.Insert:
+    """Return an INSERT statement that supports `on_conflict_do_update`."""
+    return sqlite.insert(model) if is_sqlite() else postgresql.insert(model)
+
+
+def erase_deleted_bytes() -> None:
+    """Empty SQLite's write-ahead log, which keeps old copies of deleted rows."""
+    if not is_sqlite():
+        return
+    with db.engine.connect() as connection:
+        is_busy = connection.exec_driver_sql("PRAGMA wal_checkpoint(TRUNCATE)").scalar()
+    if is_busy:
+        logger.warning("WAL checkpoint blocked by another process; the next purge repeats it")

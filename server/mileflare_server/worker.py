@@ -1,0 +1,19 @@
+"""Entry point of a separate worker process: `celery -A mileflare_server.worker worker`."""
+
+from celery.signals import worker_ready
+
+from .app import create_app
+from .scheduler import start_scheduler
+from .settings import Settings
+
+settings = Settings()
+if settings.redis_url is None:
+    raise SystemExit("REDIS_URL must be set for a separate worker process")
+
+flask_app = create_app(settings)
+celery = flask_app.extensions["celery"]
+
+
+@worker_ready.connect
+def handle_worker_ready(**_kwargs: object) -> None:
+    start_scheduler(flask_app, settings)

@@ -1,0 +1,18 @@
+"""Entry point of a web process. Without Redis it also runs the worker, in a thread."""
+
+import logging
+from threading import Thread
+
+from .app import create_app
+from .scheduler import start_scheduler
+from .settings import Settings
+
+logging.basicConfig(format="[%(asctime)s] [%(process)d] [%(levelname)s] %(message)s")
+logging.getLogger("mileflare_server").setLevel(logging.INFO)
+
+settings = Settings()
+app = create_app(settings)
+
+if settings.redis_url is None:
+    Thread(target=app.extensions["celery"].WorkController().start, daemon=True).start()
+    start_scheduler(app, settings)
