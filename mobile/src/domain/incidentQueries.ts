@@ -1,0 +1,62 @@
+import type { Delivery } from './delivery';
+import type { Incident, IncidentRecord, IncidentSummary } from './incident';
+import {
+  isInitialMessage,
+  isPending,
+  isSent,
+  mayHaveBeenSent,
+  type OutgoingMessage,
+} from './outgoingMessage';
+
+export function isInCountdown(incident: Incident): boolean {
+  return incident.state === 'countdown';
+}
+
+/** Whether the driver has said that no more of the alert should go out. */
+export function isEndedByDriver(incident: Incident): boolean {
+  return (incident.cancelledAt ?? incident.stoppedAt ?? incident.retractedAt) !== null;
+}
+
+export function getInitialMessages(incident: IncidentRecord): OutgoingMessage[] {
+  return incident.messages.filter(isInitialMessage);
+}
+
+export function hasPendingMessages(incident: IncidentRecord): boolean {
+  return incident.messages.some(isPending);
+}
+
+export function getCalls(incident: IncidentRecord): Delivery[] {
+  return incident.deliveries.filter((delivery) => delivery.channel === 'call');
+}
+
+export function hasStartedCall(incident: IncidentRecord): boolean {
+  return getCalls(incident).some((call) => call.status !== 'failed');
+}
+
+/** Whether anybody was, or may have been, alerted and has not been told that the driver is OK. */
+export function canRetract(incident: IncidentRecord): boolean {
+  return (
+    incident.phase !== 'archived' &&
+    incident.retractedAt === null &&
+    getInitialMessages(incident).some(mayHaveBeenSent)
+  );
+}
+
+export function summarizeIncident(record: IncidentRecord): IncidentSummary {
+  const initialMessages = getInitialMessages(record);
+  return {
+    ...record,
+    initialMessageCount: initialMessages.length,
+    sentInitialMessageCount: initialMessages.filter(isSent).length,
+    hasStartedCall: hasStartedCall(record),
+  };
+}
+
+/** The incident whose screen is in front: a countdown, else the newest that is not dismissed. */
+export function selectPresentedIncident(
+  incidents: readonly IncidentRecord[],
+): IncidentRecord | null {
+  return (
+    incidents.find(isInCountdown) ?? incidents.findLast(({ isDismissed }) => !isDismissed) ?? null
+  );
+}

@@ -1,0 +1,41 @@
+import type { PermissionName } from './phoneStatus';
+
+/** The hops that an alert passes, in order. */
+export const HOPS = ['device', 'phone', 'network', 'recipients'] as const;
+
+export type Hop = (typeof HOPS)[number];
+
+export type CheckId =
+  | 'device'
+  | 'deviceBattery'
+  | 'bluetooth'
+  | `${PermissionName}Permission`
+  | 'locationServices'
+  | 'preciseLocation'
+  | 'service'
+  | 'batteryOptimization'
+  | 'unusedAppReset'
+  | 'fullScreenAlerts'
+  | 'phoneBattery'
+  | 'sim'
+  | 'data'
+  | 'server'
+  | 'contacts';
+
+/** `critical` means that a function is lost; `warning` that one is at risk or has no backup. */
+export type CheckResult = 'ok' | 'warning' | 'critical';
+
+export interface ReadinessCheck {
+  id: CheckId;
+  hop: Hop;
+  result: CheckResult;
+}
+
+export type ProtectionStatus =
+  | 'protected'
+  | 'checking'
+  | 'no_device'
+  | 'bluetooth_unavailable'
+  | 'out_of_range'
+  | 'no_contacts'
+  | 'no_route';

@@ -1,0 +1,2 @@
+/** Ends a subscription or timer. Calling it again does nothing. */
+export type Unsubscribe = () => void;
