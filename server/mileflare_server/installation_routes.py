@@ -3,7 +3,6 @@ from http import HTTPStatus
 from flask_smorest import Blueprint
 
 from .auth import get_token, token_auth
-from .database import db
 from .installations import register_installation
 from .retention import delete_installation
 from .schemas import GatewayCapabilitiesSchema
@@ -18,7 +17,6 @@ blueprint = Blueprint("installation", __name__)
 def get_me() -> dict[str, list[str]]:
     """Register the installation, and list what this server can text"""
     register_installation(get_token())
-    db.session.commit()
     settings = get_settings()
     return {
         "allowed_countries": settings.allowed_countries,

@@ -8,11 +8,21 @@ from .limits import count_registration
 from .models import Installation, generate_id
 
 
-def register_installation(token: Token) -> str:
-    """Return the id of the token's installation, creating it if it is unknown.
+def find_installation_id(token: Token) -> str | None:
+    return db.session.scalar(select(Installation.id).filter_by(token_hash=token.compute_hash()))
 
-    The upsert locks the installation's row until the caller commits, so concurrent requests
-    can neither store one message twice nor exceed a limit.
+
+def register_installation(token: Token) -> None:
+    if find_installation_id(token) is None:
+        lock_installation(token)
+        db.session.commit()
+
+
+def lock_installation(token: Token) -> str:
+    """Lock the token's installation until the caller commits, and return its id.
+
+    An upsert is the one statement that takes this lock in both databases. It also creates the
+    row for an unknown token.
     """
     new_id = generate_id()
     installation_id = db.session.execute(
@@ -26,9 +36,3 @@ def register_installation(token: Token) -> str:
     if installation_id == new_id:
         count_registration()
     return installation_id
-
-
-def find_installation_id(token: Token) -> str | None:
-    return db.session.scalar(
-        select(Installation.id).where(Installation.token_hash == token.compute_hash())
-    )

@@ -18,7 +18,7 @@ from .settings import Settings
 
 
 def init_live_status(app: Flask, settings: Settings) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         # This mode works both on gunicorn's greenlets and on a Celery process's threads.
         async_mode="threading",
@@ -31,10 +31,9 @@ def init_live_status(app: Flask, settings: Settings) -> None:
         channel=settings.queue_name,
     )
     socketio.on_event("connect", authenticate_socket)
-    app.wsgi_app = limit_sockets(app.wsgi_app, settings.max_socket_count)  # type: ignore[method-assign]
 
 
-def authenticate_socket(auth: object) -> bool:
+def authenticate_socket(auth: object = None) -> bool:
     token = parse_token(auth.get("token")) if isinstance(auth, dict) else None
     installation_id = find_installation_id(token) if token else None
     if installation_id is None:

@@ -1,6 +1,7 @@
 """Settings read from the environment. docs/server.md describes each one."""
 
-from typing import Annotated, Literal, Self, cast
+import json
+from typing import Annotated, Literal, Self, TypeVar, cast
 
 import phonenumbers
 from flask import current_app
@@ -13,10 +14,13 @@ from pydantic import (
     PositiveFloat,
     PositiveInt,
     SecretStr,
+    ValidationError,
     model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+# An in-memory SQLite database, `sqlite:///:memory:`, would lose the queue at a restart.
+DATABASE_URL_PATTERN = r"^(sqlite:///[^:]|postgresql(\+psycopg)?://)"
 SHORT_NUMBER_PATTERN = "[0-9]{2,6}"
 LOCAL_PART_CHARACTER = "[A-Za-z0-9._+=-]"
 DOMAIN_PATTERN = "[A-Za-z0-9.-]+"
@@ -32,12 +36,19 @@ def split_on_commas(value: str | list[str]) -> list[str]:
     return [item.strip() for item in value.split(",") if item.strip()]
 
 
+def parse_json(value: object) -> object:
+    return json.loads(value) if isinstance(value, str) else value
+
+
 def validate_country(country: str) -> str:
     if country not in phonenumbers.SUPPORTED_REGIONS:
         raise ValueError(f"expected an upper-case ISO 3166 alpha-2 code, got {country!r}")
     return country
 
 
+T = TypeVar("T")
+CommaSeparated = Annotated[list[T], NoDecode, BeforeValidator(split_on_commas)]
+JsonEncoded = Annotated[T, NoDecode, BeforeValidator(parse_json)]
 Country = Annotated[str, AfterValidator(validate_country)]
 Mailbox = Annotated[str, Field(pattern=f"^{LOCAL_PART_CHARACTER}+@{DOMAIN_PATTERN}$")]
 Origin = Annotated[str, Field(pattern=r"^https?://[^/*]+$")]
@@ -45,14 +56,12 @@ ShortNumber = Annotated[str, Field(pattern=f"^{SHORT_NUMBER_PATTERN}$")]
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = Field(
-        default="sqlite:///mileflare.sqlite3", pattern=r"^(sqlite:///|postgresql(\+psycopg)?://).+"
-    )
+    database_url: str = Field(default="sqlite:///mileflare.sqlite3", pattern=DATABASE_URL_PATTERN)
     redis_url: str | None = Field(default=None, pattern="^rediss?://")
     queue_name: str = "mileflare"
-    cors_origins: Annotated[list[Origin], NoDecode, BeforeValidator(split_on_commas)] = []
+    cors_origins: CommaSeparated[Origin] = []
     trusted_proxy_count: NonNegativeInt = 0
 
     smtp_host: str
@@ -67,10 +76,8 @@ class Settings(BaseSettings):
     mail_from: Mailbox
     mail_subject: str = Field(default="", pattern=r"^[^\r\n]*$")
     mail_to_template: str = Field(pattern=ADDRESS_TEMPLATE_PATTERN)
-    short_number_mailboxes: dict[ShortNumber, Mailbox] = {}
-    allowed_countries: Annotated[list[Country], NoDecode, BeforeValidator(split_on_commas)] = Field(
-        default=["US", "CA"], min_length=1
-    )
+    short_number_mailboxes: JsonEncoded[dict[ShortNumber, Mailbox]] = {}
+    allowed_countries: CommaSeparated[Country] = Field(default=["US", "CA"], min_length=1)
 
     max_messages_per_day: PositiveInt = 500
     max_recipients_per_day: PositiveInt = 25
@@ -95,6 +102,21 @@ class Settings(BaseSettings):
         if self.lease_seconds < 3 * self.queue_poll_seconds:
             raise ValueError("LEASE_SECONDS must be at least 3 times QUEUE_POLL_SECONDS")
         return self
+
+
+class SettingsError(Exception):
+    """Names each invalid environment variable, and prints no secret."""
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [
+            ": ".join([*(str(name).upper() for name in problem["loc"][:1]), problem["msg"]])
+            for problem in error.errors()
+        ]
+        raise SettingsError("\n  ".join(["invalid settings", *lines])) from None
 
 
 def get_settings() -> Settings:

@@ -3,7 +3,6 @@ from http import HTTPStatus
 from flask_smorest import Blueprint
 
 from .auth import get_token, token_auth
-from .database import db
 from .installations import register_installation
 from .models import FailureCode, MessageStatus
 from .recipients import resolve_mailbox
@@ -26,10 +25,9 @@ def post_sms(incident_id: str, recipient: str, text: str) -> dict[str, str | Non
     Stores the message and waits up to 2 s for its result. A repeated request returns the
     current status and sends nothing, except that it queues a failed message again.
     """
+    register_installation(get_token())
     mailbox = resolve_mailbox(recipient)
     if mailbox is None:
-        register_installation(get_token())
-        db.session.commit()
         return {"status": MessageStatus.FAILED, "error": FailureCode.EMERGENCY_NUMBER_UNSUPPORTED}
 
     message = submit_message(get_token(), incident_id, recipient, mailbox, text)

@@ -6,7 +6,7 @@ from sqlalchemy import or_, select
 
 from .auth import Token
 from .database import db
-from .installations import register_installation
+from .installations import lock_installation
 from .limits import count_message
 from .models import FailureCode, Message, MessageStatus
 
@@ -19,7 +19,8 @@ def submit_message(
     token: Token, incident_id: str, recipient: str, mailbox: str, text: str
 ) -> Message:
     """Commit the message as queued, unless it is sent already, and return its row."""
-    installation_id = register_installation(token)
+    # With the lock, concurrent requests can neither store a message twice nor exceed a limit.
+    installation_id = lock_installation(token)
     recipient_hash = token.compute_hmac(recipient)
     text_hash = token.compute_hmac(text)
     message = find_reusable_message(installation_id, incident_id, recipient_hash, text_hash)
@@ -68,13 +69,13 @@ def wait_for_result(message_id: str) -> tuple[MessageStatus, str | None]:
     deadline = time.monotonic() + RESULT_TIMEOUT_SECONDS
     poll_seconds = INITIAL_POLL_SECONDS
     query = select(Message.status, Message.error).where(Message.id == message_id)
-    while (remaining_seconds := deadline - time.monotonic()) > 0:
-        time.sleep(min(poll_seconds, remaining_seconds))
-        poll_seconds *= POLL_BACKOFF_FACTOR
+    while True:
         with db.engine.connect() as connection:
             row = connection.execute(query).one_or_none()
         if row is None:
             return MessageStatus.FAILED, FailureCode.MESSAGE_DELETED
-        if row.status != MessageStatus.QUEUED:
+        remaining_seconds = deadline - time.monotonic()
+        if row.status != MessageStatus.QUEUED or remaining_seconds <= 0:
             return row.status, row.error
-    return MessageStatus.QUEUED, None
+        time.sleep(min(poll_seconds, remaining_seconds))
+        poll_seconds *= POLL_BACKOFF_FACTOR

@@ -4,9 +4,9 @@ from celery.signals import worker_ready
 
 from .app import create_app
 from .scheduler import start_scheduler
-from .settings import Settings
+from .settings import load_settings
 
-settings = Settings()
+settings = load_settings()
 if settings.redis_url is None:
     raise SystemExit("REDIS_URL must be set for a separate worker process")
 

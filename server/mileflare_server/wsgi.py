@@ -5,12 +5,12 @@ from threading import Thread
 
 from .app import create_app
 from .scheduler import start_scheduler
-from .settings import Settings
+from .settings import load_settings
 
 logging.basicConfig(format="[%(asctime)s] [%(process)d] [%(levelname)s] %(message)s")
 logging.getLogger("mileflare_server").setLevel(logging.INFO)
 
-settings = Settings()
+settings = load_settings()
 app = create_app(settings)
 
 if settings.redis_url is None:
