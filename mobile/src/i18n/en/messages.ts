@@ -1,1 +1,41 @@
-export const messages = {} as const;
+import type { MessageTemplates } from '../../domain/messageTemplates';
+
+export const messages = {
+  crashAlert: 'Automatic crash alert',
+  sosAlert: 'SOS button pressed, may be a breakdown',
+  manualAlert: 'Emergency, help needed',
+  locationUpdate: 'Location update',
+  crashDetails: 'Crash details',
+  driver: 'Driver: {{name}}',
+  driverAndVehicle: 'Driver: {{name}}, vehicle {{vehicle}}',
+  vehicle: 'Vehicle {{vehicle}}',
+  unnamedDriver: 'The driver',
+  location: 'Location {{coordinates}} (+/-{{accuracyM}} m) {{address}}',
+  approximateLocation: 'Location approx {{coordinates}} ({{ageSec}} s before)',
+  noLocation: 'GPS location unavailable',
+  time: 'Time {{time}}',
+  lateTime: 'Time {{time}} ({{ageMin}} min ago)',
+  retraction: '{{name}} says they are OK and need no help. This follows the alert at {{time}}',
+  contactRole: '{{name}} chose you as an emergency contact',
+  callDriver: 'Call them',
+  callDriverOnNumber: 'Call them on {{phone}}',
+  callEmergency:
+    'No answer? Call {{emergencyNumber}} with the location: {{emergencyNumber}} may not know yet',
+  heading: 'Was heading {{direction}}',
+  compassPoints: {
+    north: 'north',
+    northeast: 'northeast',
+    east: 'east',
+    southeast: 'southeast',
+    south: 'south',
+    southwest: 'southwest',
+    west: 'west',
+    northwest: 'northwest',
+  },
+  medicalNote: 'Medical: {{note}}',
+  linkLabel: 'See where {{name}} is:',
+  unnamedLinkLabel: 'See where the driver is:',
+  introductionGreeting: "Hi, it's {{name}}",
+  introduction:
+    "I've added you as an emergency contact in Mileflare. If my car detects a crash, the app texts you my location. That alert may come from another number, so please don't ignore it. Call me, and if I don't answer, call emergency services",
+} as const satisfies MessageTemplates;
