@@ -6,4 +6,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-font', () => ({ useFonts: jest.fn(() => [true, null]) }));
+
 require('react-native-reanimated').setUpTests();

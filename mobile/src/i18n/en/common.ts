@@ -1,1 +1,41 @@
-export const common = {} as const;
+export const common = {
+  appName: 'Mileflare',
+  add: 'Add',
+  allow: 'Allow',
+  back: 'Back',
+  call: 'Call',
+  callEmergency: 'Call emergency',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  details: 'Details',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  text: 'Text',
+  actionFailed: 'That didn’t work. Please try again.',
+  saveFailed: 'We couldn’t save that. Please try again.',
+  list: '{{head}} and {{last}}',
+  listBeforeI: '{{head}} and {{last}}',
+  accuracy: 'Within {{meters}} m',
+  time: {
+    justNow: 'Just now',
+    secondsAgo: '{{count}} s ago',
+    minutesAgo: '{{count}} min ago',
+    hoursAgo: '{{count}} h ago',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
+  },
+  tabs: { Home: 'Home', Contacts: 'Contacts', Incidents: 'Incidents', Settings: 'Settings' },
+  locked: 'Unlock your phone to open Mileflare.',
+  storageFailure: {
+    title: 'We can’t open your saved data',
+    message:
+      'Crash alerts may not reach your contacts until we can. We keep trying. If this lasts, free up some storage and restart your phone.',
+  },
+  renderError: {
+    title: 'This screen stopped working',
+    message: 'Your data is safe, and any alert in progress keeps going.',
+  },
+} as const;

@@ -1,4 +1,44 @@
 import type { common as english } from '../en/common';
 import type { Translation } from '../Translation';
 
-export const common: Translation<typeof english> = {};
+export const common: Translation<typeof english> = {
+  appName: 'Mileflare',
+  add: 'Añadir',
+  allow: 'Permitir',
+  back: 'Atrás',
+  call: 'Llamar',
+  callEmergency: 'Llamar a emergencias',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  delete: 'Eliminar',
+  details: 'Detalles',
+  done: 'Listo',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  text: 'Escribir',
+  actionFailed: 'No funcionó. Inténtalo de nuevo.',
+  saveFailed: 'No pudimos guardarlo. Inténtalo de nuevo.',
+  list: '{{head}} y {{last}}',
+  listBeforeI: '{{head}} e {{last}}',
+  accuracy: 'Margen de {{meters}} m',
+  time: {
+    justNow: 'Ahora mismo',
+    secondsAgo: 'Hace {{count}} s',
+    minutesAgo: 'Hace {{count}} min',
+    hoursAgo: 'Hace {{count}} h',
+    daysAgo_one: 'Hace {{count}} día',
+    daysAgo_other: 'Hace {{count}} días',
+  },
+  tabs: { Home: 'Inicio', Contacts: 'Contactos', Incidents: 'Incidentes', Settings: 'Ajustes' },
+  locked: 'Desbloquea el teléfono para abrir Mileflare.',
+  storageFailure: {
+    title: 'No podemos abrir tus datos',
+    message:
+      'Mientras tanto, puede que las alertas no lleguen a tus contactos. Seguimos intentándolo. Si continúa, libera espacio y reinicia el teléfono.',
+  },
+  renderError: {
+    title: 'Esta pantalla dejó de funcionar',
+    message: 'Tus datos están a salvo y cualquier alerta en curso sigue adelante.',
+  },
+};

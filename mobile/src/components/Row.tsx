@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '../theme/metrics';
+import type { ColorName, Tone } from '../theme/palettes';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+/** `trailing` moves below the text when it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 112;
+
+export interface RowProps {
+  title: string;
+  subtitle?: string | null;
+  titleColor?: ColorName;
+  subtitleColor?: ColorName;
+  /** Draws an `IconTile` in `tone` as the leading element. */
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A control that stays at the end of the row at every text size. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  subtitleColor = 'textSubtle',
+  icon,
+  tone,
+  leading,
+  trailing,
+  accessory,
+  onPress,
+  hasChevron = onPress !== undefined,
+  accessibilityLabel,
+}: RowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="rowTitle" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {accessory}
+      {hasChevron && <Icon name="chevron-right" color="textSubtle" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 64,
+    paddingVertical: SPACING.sm,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1, paddingVertical: SPACING.xs },
+});
