@@ -29,7 +29,11 @@ export function resolveEmergencyNumbers(
   const region = regionInfo.networkCountry ?? profile.emergencyRegion ?? regionInfo.phoneRegion;
   const localNumbers = findEmergencyRegion(region);
   const isInOtherRegion = profile.emergencyRegion !== null && region !== profile.emergencyRegion;
-  if (isInOtherRegion && localNumbers !== null) return { ...localNumbers, region, isAbroad: true };
+  if (isInOtherRegion && localNumbers !== null) {
+    // A roaming phone's texts go through its home network, so a local service may not get them.
+    const textStatus = localNumbers.textStatus === 'unavailable' ? 'unavailable' : 'unknown';
+    return { ...localNumbers, textStatus, region, isAbroad: true };
+  }
 
   const smsNumber = selectSmsNumber(profile, localNumbers);
   return {
