@@ -42,6 +42,8 @@ export interface TestRuntime {
   phone: FakePhone;
   clock: FakeClock;
   advanceTime: (durationMs: number) => Promise<void>;
+  /** Starts a new process without waiting for it to load or connect. */
+  startProcess: () => void;
   /** Kills the process if it is running, and starts a new one after `downtimeMs`. */
   restartProcess: (downtimeMs?: number) => Promise<Runtime>;
   /** The incidents in the latest runtime's store, oldest first. */
@@ -96,25 +98,28 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}): Promi
   if (position) phone.location.setPosition(position);
   if (options.isFreshInstall) phone.system.setAllPermissions('undetermined');
 
-  const startProcess = async (): Promise<Runtime> => {
+  const startRuntime = (): Runtime => {
     const adapters = phone.createAdapters();
     const runtime = createRuntime(options.wrapAdapters?.(adapters) ?? adapters);
     // With a slow database, `start` resolves only after the test has advanced the clock.
     void runtime.start();
-    await clock.advanceTime(0);
     return runtime;
   };
 
   const restoreDelays = removeResponseDelays(phone);
   const testRuntime: TestRuntime = {
-    runtime: await startProcess(),
+    runtime: startRuntime(),
     phone,
     clock,
     advanceTime: (durationMs) => clock.advanceTime(durationMs),
+    startProcess: () => {
+      testRuntime.runtime = startRuntime();
+    },
     restartProcess: async (downtimeMs = 0) => {
       phone.killProcess();
       await clock.advanceTime(downtimeMs);
-      testRuntime.runtime = await startProcess();
+      testRuntime.startProcess();
+      await clock.advanceTime(0);
       return testRuntime.runtime;
     },
     getIncidents: () => testRuntime.runtime.incidentStore.getState().incidents,
@@ -124,6 +129,7 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}): Promi
       return incident;
     },
   };
+  await clock.advanceTime(0);
   await seedData(testRuntime, options);
   restoreDelays();
 

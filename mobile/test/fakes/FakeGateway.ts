@@ -87,6 +87,7 @@ export class FakeGateway extends GatewayBackend {
       accepted: this.messages.some((row) => row.request === request && row.status === 'sent'),
       result: response ? status : null,
       simId: null,
+      incidentId: sms.incidentId,
     };
     this.attemptByRequest.set(request, attempt);
     this.environment.events.emitValue({ type: 'sms_submitted', attempt });

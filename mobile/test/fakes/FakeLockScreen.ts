@@ -16,7 +16,9 @@ export class FakeLockScreen implements LockScreen {
   }
 
   async setAlertVisible(isVisible: boolean): Promise<void> {
-    this.isAlertVisible = this.environment.platform === 'android' && isVisible;
+    if (this.environment.platform === 'ios' || isVisible === this.isAlertVisible) return;
+    this.isAlertVisible = isVisible;
+    this.environment.events.emitValue({ type: 'alert_visibility_changed' });
   }
 
   /** Locking moves the app to the background, and unlocking to the foreground. */

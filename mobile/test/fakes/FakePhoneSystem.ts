@@ -67,6 +67,7 @@ export class FakePhoneSystem implements PhoneSystem {
 
   async openSettings(page: SettingsPage): Promise<void> {
     this.openedSettings.push(page);
+    this.environment.events.emitValue({ type: 'settings_opened', page });
   }
 
   isInForeground(): boolean {

@@ -105,6 +105,7 @@ export class FakeSmsSender implements SmsSender {
       accepted: result?.status !== 'failed',
       result: result?.status ?? null,
       simId: request.simId,
+      incidentId: null,
     };
     this.attempts.push(attempt);
     this.environment.events.emitValue({ type: 'sms_submitted', attempt });

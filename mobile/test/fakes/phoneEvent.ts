@@ -1,4 +1,5 @@
 import type { CallMode, SmsChannel } from '../../src/domain/delivery';
+import type { SettingsPage } from '../../src/domain/phoneStatus';
 import type { AlarmContent } from '../../src/interfaces/Alarm';
 import type { LocalNotification } from '../../src/interfaces/Notifier';
 
@@ -15,6 +16,8 @@ export interface SmsAttempt {
   result: 'sent' | 'queued' | 'failed' | null;
   /** Null for the gateway. */
   simId: number | null;
+  /** Null for the radio. */
+  incidentId: string | null;
 }
 
 export interface CallRecord {
@@ -43,5 +46,7 @@ export type PhoneEvent =
   | { type: 'alarm_stopped' }
   | { type: 'text_spoken'; text: string }
   | { type: 'text_shared'; title: string; text: string }
+  | { type: 'settings_opened'; page: SettingsPage }
+  | { type: 'alert_visibility_changed' }
   | { type: 'status_changed' }
   | { type: 'storage_written' };
