@@ -49,6 +49,15 @@ def build_upsert(model: type[Base]) -> sqlite.Insert | postgresql.Insert:
 
 
 def erase_deleted_bytes() -> None:
+    """Rebuild the SQLite file. `secure_delete` misses the copies of a row that changed pages."""
+    if not is_sqlite():
+        return
+    with db.engine.connect() as connection:
+        connection.exec_driver_sql("VACUUM")
+    truncate_wal()
+
+
+def truncate_wal() -> None:
     """Empty SQLite's write-ahead log, which keeps old copies of deleted rows."""
     if not is_sqlite():
         return

@@ -5,7 +5,7 @@ import time
 from sqlalchemy import delete
 
 from .auth import Token
-from .database import db, erase_deleted_bytes
+from .database import db, erase_deleted_bytes, truncate_wal
 from .installations import find_installation_id
 from .models import AddressUsage, Installation, Message, MessageUsage
 
@@ -15,7 +15,10 @@ USAGE_RETENTION_SECONDS = 24 * 3600
 
 def delete_installation(token: Token) -> None:
     """Delete the installation and, by cascade, its messages and their usage counts."""
-    db.session.execute(delete(Installation).filter_by(token_hash=token.compute_hash()))
+    installation_id = find_installation_id(token)
+    if installation_id is None:
+        return
+    db.session.execute(delete(Installation).filter_by(id=installation_id))
     db.session.commit()
     erase_deleted_bytes()
 
@@ -36,4 +39,4 @@ def purge_expired_records() -> None:
     for model in (MessageUsage, AddressUsage):
         db.session.execute(delete(model).where(model.created_at < now - USAGE_RETENTION_SECONDS))
     db.session.commit()
-    erase_deleted_bytes()
+    truncate_wal()

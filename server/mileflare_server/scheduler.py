@@ -7,12 +7,14 @@ from threading import Thread
 
 from flask import Flask
 
+from .database import erase_deleted_bytes
 from .message_queue import renew_leases
 from .retention import purge_expired_records
 from .settings import Settings
 from .tasks import active_message_ids, requeue_due_messages
 
 PURGE_INTERVAL_SECONDS = 60
+ERASE_INTERVAL_SECONDS = 3600
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +25,7 @@ def start_scheduler(app: Flask, settings: Settings) -> None:
         (renew_active_leases, settings.queue_poll_seconds),
         (requeue_due_messages, settings.queue_poll_seconds),
         (purge_expired_records, PURGE_INTERVAL_SECONDS),
+        (erase_deleted_bytes, ERASE_INTERVAL_SECONDS),
     ):
         Thread(target=repeat_job, args=(app, job, interval_seconds), daemon=True).start()
 

@@ -1,4 +1,5 @@
 import hashlib
+from itertools import product
 
 import pytest
 
@@ -65,6 +66,18 @@ def test_delete_me_erases_the_bytes_from_the_sqlite_files(sqlite_client, smtp, t
     sqlite_client.request("DELETE", "/me")
 
     assert find_values(read_sqlite_files(tmp_path), values) == []
+
+
+def test_delete_me_erases_copies_left_by_sqlite_page_splits(sqlite_client, smtp, tmp_path):
+    smtp.stop()
+    clients = {f"driver-{index:02}": AppClient(sqlite_client.app) for index in range(40)}
+    for repeat_count, (marker, client) in product(range(5, 35, 6), clients.items()):
+        client.post_sms(incidentId=marker, text=marker * repeat_count)
+
+    for marker, client in clients.items():
+        client.request("DELETE", "/me")
+
+        assert find_values(read_sqlite_files(tmp_path), [marker]) == []
 
 
 def test_database_error_is_logged_without_personal_data(app, client, caplog):
