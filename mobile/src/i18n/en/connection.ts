@@ -1,1 +1,139 @@
-export const connection = {} as const;
+export const connection = {
+  title: 'Connection',
+  checkAgain: 'Check again',
+  working: 'Working',
+  hops: { device: 'Device', phone: 'Phone', network: 'Network', recipients: 'Help' },
+  hopResults: { ok: 'working', warning: 'needs attention', critical: 'not working' },
+  summary: {
+    checking: 'Checking…',
+    passing: 'All checks pass',
+    outOfRange: 'Device not in range',
+    problems_one: '{{count}} thing to fix',
+    problems_other: '{{count}} things to fix',
+  },
+  actions: {
+    add: 'Add',
+    allow: 'Allow',
+    fix: 'Fix',
+    pair: 'Pair',
+    recheck: 'Recheck',
+    restart: 'Restart',
+    review: 'Review',
+    settings: 'Settings',
+    turnOn: 'Turn on',
+  },
+  hints: {
+    device: 'In the car? Another phone may be connected.',
+    deviceBattery: 'Leave it plugged in as you drive.',
+    phoneBattery: 'Plug it in.',
+    contacts: 'Fix any texting problem here, then check their numbers.',
+  },
+  unpaired: { problem: 'No device paired', consequence: 'A crash can’t be detected without it.' },
+  groups: {
+    device: 'Device',
+    nativeSms: 'Texts from this phone',
+    gatewaySms: 'Texts over internet',
+    location: 'Location',
+    alarm: 'Lock-screen alarm',
+    calls: 'SOS calls',
+    background: 'Background protection',
+    contacts: 'Contacts',
+    phoneBattery: 'Phone battery',
+  },
+  details: {
+    connected: 'Connected',
+    heard: 'heard {{time}}',
+    sims_one: 'SIM ready',
+    sims_other: '{{count}} SIMs ready',
+    backupLatency: 'Backup route answered in {{latencyMs}}\u00a0ms',
+    latency: 'Answered in {{latencyMs}}\u00a0ms',
+    location: 'Precise · allowed all the time',
+    calls: 'Dials by itself, on speaker',
+    background: 'Running',
+    charging: 'charging',
+  },
+  permissions: {
+    title: 'Permissions',
+    description: 'After a crash you may not be able to touch your phone.',
+    allowed: 'Allowed',
+    unreadable: 'We couldn’t read your phone’s settings.',
+    approximate: 'Approximate: texts could be miles off',
+    smsRestricted: {
+      title: 'Can’t switch SMS on?',
+      message: 'In Settings, open the three-dot menu and choose “Allow restricted settings” first.',
+    },
+    bluetooth: {
+      name: 'Bluetooth',
+      purpose: 'Hears your device',
+      loss: 'Off: a crash won’t be detected',
+    },
+    location: {
+      name: 'Location',
+      purpose: 'Puts your position in the text',
+      loss: 'Off: texts can’t say where you are',
+    },
+    backgroundLocation: {
+      name: 'Location all the time',
+      purpose: 'Finds you when the phone is locked',
+      loss: 'Off: a locked phone may not find you',
+    },
+    sms: {
+      name: 'SMS',
+      purpose: 'Texts for help when you can’t',
+      loss: 'Off: this phone can’t text by itself',
+    },
+    call: {
+      name: 'Calls',
+      purpose: 'Dials when you press SOS',
+      loss: 'Off: SOS can’t dial by itself',
+    },
+    notifications: {
+      name: 'Notifications',
+      purpose: 'Shows the countdown',
+      loss: 'Off: you may miss the countdown',
+    },
+  },
+  android: {
+    title: 'Keep Mileflare running',
+    batteryOptimization: {
+      name: 'Run in the background',
+      purpose: 'So battery saver can’t stop alerts',
+    },
+    unusedAppReset: {
+      name: 'Stay on when unused',
+      purpose: 'Needs “Pause app activity” switched off',
+    },
+    fullScreenAlerts: {
+      name: 'Lock-screen alerts',
+      purpose: 'Lets you cancel without unlocking',
+    },
+  },
+  iphone: {
+    limitsTitle: 'What an iPhone can’t do by itself',
+    emergencyText: {
+      title: 'Text {{number}}',
+      body: 'That takes a tap from you. If you’re unconscious, only your contacts are alerted, and we ask them to call {{callNumber}}.',
+    },
+    offlineText: {
+      title: 'Text without internet',
+      body: 'Automatic texts need mobile data or Wi-Fi. Without it we keep trying, and you can send them yourself.',
+    },
+    call: {
+      title: 'Start a call',
+      body: 'After you press SOS, tap the notification to call.',
+    },
+    adviceTitle: 'So you never miss the alarm',
+    drivingFocus: {
+      title: 'Turn off Driving Focus',
+      body: 'It can hide the countdown, so a false alarm would be sent. Find it in Settings, under Focus.',
+    },
+    mute: {
+      title: 'Leave Silent mode off',
+      body: 'A muted iPhone may not sound the alarm.',
+    },
+    forceQuit: {
+      title: 'Don’t swipe Mileflare away',
+      body: 'Closing it in the app switcher stops crash alerts until you open it again.',
+    },
+  },
+} as const;

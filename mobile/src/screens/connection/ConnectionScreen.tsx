@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { BackBar } from '../../components/BackBar';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Screen } from '../../components/Screen';
+import { useRuntime } from '../../context/RuntimeContext';
+import { getFixableProblems } from '../../domain/readinessProblems';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppState } from '../../hooks/useAppState';
+import { selectReadiness } from '../../runtime/selectors';
+import { TONES } from '../../theme/palettes';
+import { HopChain } from './HopChain';
+import { useChecksOnFocus } from './useChecksOnFocus';
+import { useCheckSummary } from './useCheckSummary';
+import { useProblemDescriber } from './useProblemDescriber';
+import { WorkingChecks } from './WorkingChecks';
+
+export function ConnectionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const readiness = useAppState(selectReadiness);
+  const isChecking = useAppState((state) => state.isChecking);
+  const describeProblem = useProblemDescriber();
+  const summary = useCheckSummary();
+  const summaryText = isChecking ? t('connection.summary.checking') : summary.text;
+  useChecksOnFocus();
+  useAnnouncement(summaryText);
+
+  return (
+    <Screen
+      header={<BackBar title={t('connection.title')} />}
+      footer={
+        <Button
+          label={t('connection.checkAgain')}
+          icon="refresh-cw"
+          variant="secondary"
+          isBusy={isChecking}
+          onPress={() => runtime.readiness.runChecks()}
+        />
+      }
+    >
+      <Card>
+        <HopChain checks={readiness.checks} />
+        <Divider />
+        <AppText
+          variant="label"
+          color={TONES[isChecking ? 'neutral' : summary.tone].foreground}
+          isCentered
+        >
+          {summaryText}
+        </AppText>
+      </Card>
+      {getFixableProblems(readiness).map((problem) => (
+        <Banner key={problem.id} {...describeProblem(problem)} />
+      ))}
+      <WorkingChecks checks={readiness.checks} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { IconName } from '../../components/Icon';
+import type { CheckId, CheckResult } from '../../domain/readinessCheck';
+import type { connection } from '../../i18n/en/connection';
+import type { Tone } from '../../theme/palettes';
+
+export type FixAction = keyof typeof connection.actions;
+
+export const RESULT_TONES: Record<CheckResult, Tone> = {
+  ok: 'success',
+  warning: 'warning',
+  critical: 'critical',
+};
+
+export const CHECK_PRESENTATION: Record<CheckId, { icon: IconName; action: FixAction }> = {
+  device: { icon: 'cpu', action: 'recheck' },
+  deviceBattery: { icon: 'battery', action: 'recheck' },
+  bluetooth: { icon: 'bluetooth', action: 'turnOn' },
+  bluetoothPermission: { icon: 'bluetooth', action: 'allow' },
+  locationPermission: { icon: 'map-pin', action: 'allow' },
+  backgroundLocationPermission: { icon: 'navigation', action: 'allow' },
+  smsPermission: { icon: 'message-square', action: 'allow' },
+  callPermission: { icon: 'phone', action: 'allow' },
+  notificationsPermission: { icon: 'bell', action: 'allow' },
+  locationServices: { icon: 'map-pin', action: 'turnOn' },
+  preciseLocation: { icon: 'crosshair', action: 'fix' },
+  service: { icon: 'activity', action: 'restart' },
+  batteryOptimization: { icon: 'battery', action: 'fix' },
+  unusedAppReset: { icon: 'pause-circle', action: 'fix' },
+  fullScreenAlerts: { icon: 'maximize', action: 'allow' },
+  phoneBattery: { icon: 'battery', action: 'recheck' },
+  sim: { icon: 'bar-chart', action: 'settings' },
+  data: { icon: 'wifi-off', action: 'settings' },
+  server: { icon: 'cloud-off', action: 'recheck' },
+  contacts: { icon: 'users', action: 'review' },
+};
