@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { DeviceIllustration } from '../../components/DeviceIllustration';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { StatusBadge, type StatusBadgeProps } from '../../components/StatusBadge';
+import type { DeviceState } from '../../domain/device';
+import { useAppState } from '../../hooks/useAppState';
+import type { RootNavigation } from '../../navigation/types';
+import { DeviceReadings } from './DeviceReadings';
+
+const STATE_BADGES: Record<DeviceState, Omit<StatusBadgeProps, 'label'>> = {
+  connected: { icon: 'bluetooth', tone: 'success' },
+  connecting: { icon: 'refresh-cw', tone: 'warning' },
+  disconnected: { icon: 'slash', tone: 'critical' },
+};
+
+export function DeviceCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const device = useAppState((state) => state.device);
+  const isHeartbeatMissing = useAppState((state) => state.isHeartbeatMissing);
+  const vehicleDesc = useAppState((state) => state.profile?.vehicleDesc);
+
+  if (device === null) {
+    return (
+      <RowGroup>
+        <Row
+          leading={<DeviceIllustration isActive={false} />}
+          title={t('home.device.none')}
+          subtitle={t('home.device.noneHint')}
+          trailing={
+            <Button
+              label={t('home.device.pair')}
+              size="small"
+              onPress={() => navigation.navigate('Pairing')}
+            />
+          }
+        />
+      </RowGroup>
+    );
+  }
+
+  // A link that carries no heartbeats is being re-established, and would carry no crash either.
+  const state = device.state === 'connected' && isHeartbeatMissing ? 'connecting' : device.state;
+  return (
+    <RowGroup>
+      <Row
+        leading={<DeviceIllustration isActive={state === 'connected'} />}
+        title={device.name}
+        subtitle={vehicleDesc}
+        trailing={<StatusBadge label={t(`home.device.states.${state}`)} {...STATE_BADGES[state]} />}
+      />
+      <DeviceReadings device={device} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { TitleBar } from '../../components/TitleBar';
+import { selectPresentedIncident } from '../../domain/incidentQueries';
+import type { ProtectionStatus } from '../../domain/readinessCheck';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppState } from '../../hooks/useAppState';
+import { useIncidents } from '../../hooks/useIncidents';
+import { getFirstName } from '../../i18n/formatters';
+import { selectReadiness } from '../../runtime/selectors';
+import type { Tone } from '../../theme/palettes';
+
+const STATUS_ICONS: Record<ProtectionStatus, { icon: IconName; tone: Tone }> = {
+  protected: { icon: 'shield', tone: 'success' },
+  checking: { icon: 'loader', tone: 'neutral' },
+  no_device: { icon: 'shield-off', tone: 'neutral' },
+  bluetooth_unavailable: { icon: 'shield-off', tone: 'critical' },
+  out_of_range: { icon: 'bluetooth', tone: 'warning' },
+  no_contacts: { icon: 'shield-off', tone: 'warning' },
+  no_route: { icon: 'shield-off', tone: 'critical' },
+};
+
+export function ProtectionHeader(): ReactElement {
+  const { t } = useTranslation();
+  const status = useAppState((state) => selectReadiness(state).status);
+  const name = useAppState((state) => getFirstName(state.profile?.driverName ?? ''));
+  const isCovered = useIncidents((incidents) => selectPresentedIncident(incidents) !== null);
+  const isFocused = useIsFocused();
+  const title = t(`home.status.${status}.title`);
+  // A crash often disconnects the device, and "Out of range" must not talk over the countdown.
+  useAnnouncement(isFocused && !isCovered ? title : undefined);
+
+  const hasGreeting = name !== '' && (status === 'protected' || status === 'no_device');
+  return (
+    <TitleBar
+      title={title}
+      caption={hasGreeting ? t('home.greeting', { name }) : t(`home.status.${status}.caption`)}
+      trailing={<IconTile {...STATUS_ICONS[status]} isRound />}
+    />
+  );
+}
