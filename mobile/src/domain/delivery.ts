@@ -1,3 +1,4 @@
+import type { Recipient } from './recipient';
 import type { Timestamp } from './time';
 
 export type SmsChannel = 'native_sms' | 'gateway_sms';
@@ -50,3 +51,25 @@ export interface Delivery {
 export type AttemptResult =
   | { status: 'sent' | 'delivered' | 'queued' }
   | { status: 'failed'; reason: FailureReason; error: string };
+
+export function createDelivery(
+  id: string,
+  incidentId: string,
+  recipient: Recipient,
+  channel: DeliveryChannel,
+  at: Timestamp,
+): Delivery {
+  return {
+    id,
+    incidentId,
+    messageId: null,
+    recipient: recipient.number,
+    recipientName: recipient.name,
+    channel,
+    callMode: null,
+    status: 'queued',
+    failureReason: null,
+    error: null,
+    at,
+  };
+}

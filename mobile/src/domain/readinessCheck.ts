@@ -22,6 +22,9 @@ export type CheckId =
   | 'server'
   | 'contacts';
 
+/** A battery that is already low at the first packet counts as a new problem. */
+export const INITIALLY_PASSING_CHECK_IDS: CheckId[] = ['deviceBattery'];
+
 /** `critical` means that a function is lost; `warning` that one is at risk or has no backup. */
 export type CheckResult = 'ok' | 'warning' | 'critical';
 

@@ -15,6 +15,10 @@ export function selectProfile(state: AppState): Profile {
   return state.profile ?? createDefaultProfile(state.regionInfo);
 }
 
+export function selectIsConnected({ device }: AppState): boolean {
+  return device?.state === 'connected';
+}
+
 export function selectLanguage({ profile, regionInfo }: AppState): Language {
   const locale = profile?.locale ?? SYSTEM_LOCALE;
   return getLanguage(locale === SYSTEM_LOCALE ? regionInfo.locale : locale);

@@ -5,7 +5,7 @@ import type { LocationFix } from '../domain/location';
 import type { PhoneStatus, RegionInfo } from '../domain/phoneStatus';
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import type { Profile } from '../domain/profile';
-import type { CheckId } from '../domain/readinessCheck';
+import { INITIALLY_PASSING_CHECK_IDS, type CheckId } from '../domain/readinessCheck';
 import type { Timestamp } from '../domain/time';
 
 /** What "Delete all my data" resets. */
@@ -30,7 +30,7 @@ export const EMPTY_DRIVER_DATA: DriverData = {
   device: null,
   preferences: DEFAULT_PREFERENCES,
   gatewayCapabilities: null,
-  passingCheckIds: [],
+  passingCheckIds: INITIALLY_PASSING_CHECK_IDS,
   serverCheck: null,
   recentFix: null,
   recentMovingFix: null,

@@ -1,0 +1,130 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { EMPTY_JOURNAL, type AlertJournal } from '../domain/alertJournal';
+import type { Delivery } from '../domain/delivery';
+import type { IncidentRecord } from '../domain/incident';
+import { deriveIncidentPhase, deriveIncidentState } from '../domain/incidentState';
+import { createMessage, type MessageDraft, type OutgoingMessage } from '../domain/outgoingMessage';
+import { MINUTE_MS, type Timestamp } from '../domain/time';
+import type { RandomSource } from '../interfaces/RandomSource';
+import type { SteadyClock } from './support/SteadyClock';
+
+/** The device repeats a crash packet for 10 minutes. */
+const PACKET_REPEAT_WINDOW_MS = 15 * MINUTE_MS;
+
+interface IncidentStoreState {
+  incidents: IncidentRecord[];
+  journal: AlertJournal;
+}
+
+type Changes<Row> = Partial<Row> | ((row: Row) => Partial<Row>);
+
+function applyChanges<Row>(row: Row, changes: Changes<Row>): Row {
+  return { ...row, ...(typeof changes === 'function' ? changes(row) : changes) };
+}
+
+/** Returns `rows` itself when the row is absent or unchanged, so that no subscriber is notified. */
+function updateRow<Row extends { id: string }>(
+  rows: Row[],
+  id: string,
+  changes: Changes<Row>,
+): Row[] {
+  const row = rows.findLast((candidate) => candidate.id === id);
+  if (row === undefined) return rows;
+  const updatedRow = applyChanges(row, changes);
+  return shallow(row, updatedRow)
+    ? rows
+    : rows.map((other) => (other === row ? updatedRow : other));
+}
+
+/** Owns the open incidents. An update to an incident that has been deleted does nothing. */
+export class IncidentStore {
+  readonly store = createStore<IncidentStoreState>(() => ({
+    incidents: [],
+    journal: EMPTY_JOURNAL,
+  }));
+
+  constructor(
+    private readonly clock: SteadyClock,
+    private readonly random: RandomSource,
+  ) {}
+
+  /** Oldest first. */
+  listIncidents(): IncidentRecord[] {
+    return this.store.getState().incidents;
+  }
+
+  findIncident(id: string): IncidentRecord | undefined {
+    return this.listIncidents().find((incident) => incident.id === id);
+  }
+
+  getJournal(): AlertJournal {
+    return this.store.getState().journal;
+  }
+
+  /** Whether a jump in time could move a deadline or defeat packet deduplication. */
+  hasRunningDeadlines(now: Timestamp): boolean {
+    return (
+      this.listIncidents().some(({ phase }) => phase === 'active') ||
+      this.getJournal().handledEvents.some(
+        ({ receivedAt }) => Math.abs(now - receivedAt) < PACKET_REPEAT_WINDOW_MS,
+      )
+    );
+  }
+
+  addIncident(incident: IncidentRecord): void {
+    this.store.setState({ incidents: [...this.listIncidents(), incident] });
+  }
+
+  removeIncident(id: string): void {
+    this.store.setState({
+      incidents: this.listIncidents().filter((incident) => incident.id !== id),
+    });
+  }
+
+  /** Applies `changes`, then derives `state` and `phase` from the result. */
+  updateIncident(id: string, changes: Changes<IncidentRecord>): void {
+    const now = this.clock.getTime();
+    const incidents = updateRow(this.listIncidents(), id, (incident) => {
+      const updated = applyChanges(incident, changes);
+      return {
+        ...updated,
+        state: deriveIncidentState(updated, now),
+        phase: deriveIncidentPhase(updated, now),
+      };
+    });
+    if (incidents !== this.listIncidents()) this.store.setState({ incidents });
+  }
+
+  addMessages(incidentId: string, drafts: readonly MessageDraft[]): void {
+    if (drafts.length === 0) return;
+    const now = this.clock.getTime();
+    const added = drafts.map((draft) =>
+      createMessage(this.random.createId(), incidentId, draft, now),
+    );
+    this.updateIncident(incidentId, ({ messages }) => ({ messages: [...messages, ...added] }));
+  }
+
+  updateMessage({ incidentId, id }: OutgoingMessage, changes: Changes<OutgoingMessage>): void {
+    this.updateIncident(incidentId, ({ messages }) => ({
+      messages: updateRow(messages, id, changes),
+    }));
+  }
+
+  addDelivery(delivery: Delivery): void {
+    this.updateIncident(delivery.incidentId, ({ deliveries }) => ({
+      deliveries: [...deliveries, delivery],
+    }));
+  }
+
+  updateDelivery(incidentId: string, id: string, changes: Changes<Delivery>): void {
+    this.updateIncident(incidentId, ({ deliveries }) => ({
+      deliveries: updateRow(deliveries, id, changes),
+    }));
+  }
+
+  updateJournal(changes: Changes<AlertJournal>): void {
+    this.store.setState({ journal: applyChanges(this.getJournal(), changes) });
+  }
+}

@@ -1,0 +1,143 @@
+import { DISPATCH_DEADLINE_MS, type IncidentRecord } from '../../domain/incident';
+import { isInCountdown } from '../../domain/incidentQueries';
+import { SECOND_MS, type Timestamp } from '../../domain/time';
+import { CANCEL_HOLD_MS, SEND_HOLD_MS } from '../Runtime';
+import type { RuntimeContext } from '../RuntimeContext';
+import { selectCrashRecipients, selectProfile } from '../selectors';
+import { HoldTimer } from '../support/HoldTimer';
+import { Reconciler } from '../support/Reconciler';
+import type { AlertStopper } from './AlertStopper';
+import { enqueueInitialMessages } from './initialMessages';
+import { getTestResultChanges } from './testResult';
+
+/**
+ * Runs the cancel window of crashes and tests. Two can run at once after a restart; the driver's
+ * cancel or dispatch then applies to both.
+ */
+export class CrashCountdown {
+  private readonly cancelHold: HoldTimer;
+  private readonly sendHold: HoldTimer;
+  private readonly reconciler: Reconciler;
+
+  constructor(
+    private readonly context: RuntimeContext,
+    private readonly stopper: AlertStopper,
+  ) {
+    this.cancelHold = new HoldTimer(context.clock, CANCEL_HOLD_MS);
+    this.sendHold = new HoldTimer(context.clock, SEND_HOLD_MS);
+    this.reconciler = new Reconciler(context, 'run countdown', (now) =>
+      this.dispatchDueIncidents(now),
+    );
+  }
+
+  get isRunning(): boolean {
+    return this.listCountdowns().length > 0;
+  }
+
+  /** Returns the id of the incident that handles the crash: a running countdown's, or its own. */
+  handleCrash(incident: IncidentRecord): string {
+    // A repeated countdown belongs to an earlier crash, whose time and recipients are fixed.
+    const running = this.listCountdowns().find(
+      ({ type, countdownStartedAt, appReceivedAt }) =>
+        type === 'crash' && countdownStartedAt === appReceivedAt,
+    );
+    if (running === undefined) {
+      this.startCountdown(incident);
+      return incident.id;
+    }
+    const severity = Math.max(running.severity ?? 0, incident.severity ?? 0);
+    this.context.incidents.updateIncident(running.id, { severity });
+    return running.id;
+  }
+
+  startCountdown(incident: IncidentRecord): void {
+    this.abortHolds();
+    this.context.incidents.addIncident({
+      ...incident,
+      ...this.planCountdown(incident.appReceivedAt),
+    });
+  }
+
+  repeatCountdown(incidentId: string): void {
+    this.context.incidents.updateIncident(
+      incidentId,
+      this.planCountdown(this.context.clock.getTime()),
+    );
+  }
+
+  startCancelHold(): void {
+    if (this.isRunning) this.cancelHold.startHold(() => this.cancelAlert());
+  }
+
+  releaseCancelHold(): void {
+    this.cancelHold.releaseHold();
+    this.reconciler.runNow();
+  }
+
+  startSendHold(): void {
+    if (this.isRunning) this.sendHold.startHold(() => this.dispatchAlert());
+  }
+
+  releaseSendHold(): void {
+    this.sendHold.releaseHold();
+  }
+
+  cancelAlert(): void {
+    this.abortHolds();
+    for (const incident of this.listCountdowns()) {
+      if (incident.type === 'test') this.recordTestResult(incident);
+      this.stopper.cancelCountdown(incident);
+    }
+  }
+
+  dispatchAlert(): void {
+    this.abortHolds();
+    for (const incident of this.listCountdowns()) this.dispatchIncident(incident);
+  }
+
+  private dispatchDueIncidents(now: Timestamp): Timestamp[] {
+    // The hold ends within `CANCEL_HOLD_MS`, by cancelling or by `releaseCancelHold`.
+    if (this.cancelHold.isHeld) return [];
+    for (const incident of this.listCountdowns()) {
+      if (now >= (incident.countdownEndsAt ?? now)) this.dispatchIncident(incident);
+    }
+    return this.listCountdowns().map(({ countdownEndsAt }) => countdownEndsAt ?? now);
+  }
+
+  private dispatchIncident(incident: IncidentRecord): void {
+    if (incident.type === 'test') {
+      this.recordTestResult(incident);
+    } else {
+      const recipients = selectCrashRecipients(this.context.appStore.getState());
+      enqueueInitialMessages(this.context, incident.id, 'crash_alert', recipients);
+    }
+    this.context.incidents.updateIncident(incident.id, { state: 'sending' });
+  }
+
+  private recordTestResult(incident: IncidentRecord): void {
+    this.context.incidents.updateIncident(
+      incident.id,
+      getTestResultChanges(this.context, incident),
+    );
+  }
+
+  private planCountdown(startedAt: Timestamp): Partial<IncidentRecord> {
+    const { cancelWindowSec } = selectProfile(this.context.appStore.getState());
+    return {
+      state: 'countdown',
+      isDismissed: false,
+      countdownStartedAt: startedAt,
+      countdownEndsAt: startedAt + cancelWindowSec * SECOND_MS,
+      deadlineAt: startedAt + DISPATCH_DEADLINE_MS,
+    };
+  }
+
+  private listCountdowns(): IncidentRecord[] {
+    return this.context.incidents.listIncidents().filter(isInCountdown);
+  }
+
+  private abortHolds(): void {
+    this.cancelHold.abortHold();
+    this.sendHold.abortHold();
+  }
+}

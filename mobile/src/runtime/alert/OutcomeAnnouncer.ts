@@ -1,0 +1,105 @@
+import type { IncidentRecord } from '../../domain/incident';
+import { getInitialMessages, selectPresentedIncident } from '../../domain/incidentQueries';
+import { isPending } from '../../domain/outgoingMessage';
+import { SECOND_MS, type Timestamp } from '../../domain/time';
+import type { LocalNotification } from '../../interfaces/Notifier';
+import type { RuntimeContext } from '../RuntimeContext';
+import { selectLanguage } from '../selectors';
+import { runDetached } from '../support/async';
+import {
+  removeNotification,
+  scheduleNotification,
+  showNotification,
+} from '../support/notifications';
+import { Reconciler } from '../support/Reconciler';
+
+/** How long after the deadline the system warns, if the app has not reported an outcome. */
+const WATCHDOG_DELAY_MS = 5 * SECOND_MS;
+
+type Result = 'sent' | 'partial' | 'retrying' | 'failed' | 'noContacts';
+type Outcome = Result | 'unknown' | 'cancelled' | 'stopped' | 'testEnded' | 'callOnly';
+
+function getOutcome(incident: IncidentRecord): Outcome {
+  const { type, state, messages, deliveries } = incident;
+  if (state === 'countdown' || state === 'sending') return 'unknown';
+  if (type === 'test') return 'testEnded';
+  if (state === 'cancelled') return 'cancelled';
+  if ((incident.stoppedAt ?? incident.retractedAt) !== null) return 'stopped';
+  if (messages.length === 0)
+    return type === 'sos' && deliveries.length === 0 ? 'noContacts' : 'callOnly';
+  if (state === 'sent' || state === 'partial') return state;
+  return getInitialMessages(incident).some(isPending) ? 'retrying' : 'failed';
+}
+
+function getNotificationId(incidentId: string): string {
+  return `incident-${incidentId}`;
+}
+
+/** Tells the driver how an alert ended, by notification and speech. */
+export class OutcomeAnnouncer {
+  private readonly announcedOutcomes = new Map<string, Outcome>();
+
+  constructor(private readonly context: RuntimeContext) {
+    new Reconciler(context, 'announce outcomes', (now) => this.announceChanges(now));
+  }
+
+  /** An earlier process has announced these outcomes already. */
+  markAnnounced(incidents: readonly IncidentRecord[]): void {
+    for (const incident of incidents) {
+      const outcome = getOutcome(incident);
+      if (outcome !== 'unknown') this.announcedOutcomes.set(incident.id, outcome);
+    }
+  }
+
+  private announceChanges(now: Timestamp): void {
+    const { incidents } = this.context;
+    for (const incidentId of this.announcedOutcomes.keys()) {
+      if (incidents.findIncident(incidentId)) continue;
+      this.announcedOutcomes.delete(incidentId);
+      removeNotification(this.context, getNotificationId(incidentId));
+    }
+    for (const incident of incidents.listIncidents()) {
+      const outcome = getOutcome(incident);
+      if (outcome === this.announcedOutcomes.get(incident.id)) continue;
+      this.announcedOutcomes.set(incident.id, outcome);
+      this.updateNotification(incident, outcome, now);
+      this.speakOutcome(incident, outcome);
+    }
+  }
+
+  private updateNotification(incident: IncidentRecord, outcome: Outcome, now: Timestamp): void {
+    if (outcome === 'testEnded' || outcome === 'callOnly') return;
+    if (outcome === 'cancelled' || outcome === 'stopped') {
+      removeNotification(this.context, getNotificationId(incident.id));
+    } else if (outcome !== 'unknown') {
+      showNotification(this.context, this.buildNotification(incident.id, outcome));
+    } else if (incident.type === 'crash') {
+      const delayMs = incident.deadlineAt + WATCHDOG_DELAY_MS - now;
+      scheduleNotification(this.context, this.buildNotification(incident.id, outcome), delayMs);
+    }
+  }
+
+  private buildNotification(incidentId: string, outcome: Result | 'unknown'): LocalNotification {
+    return {
+      id: getNotificationId(incidentId),
+      priority: 'urgent',
+      title: this.context.i18n.t(`notifications.outcome.${outcome}.title`),
+      body: this.context.i18n.t(`notifications.outcome.${outcome}.body`),
+      action: { type: 'show_incident', incidentId },
+    };
+  }
+
+  /** Only a countdown's outcome is spoken, and only while it is in front: a call may be running. */
+  private speakOutcome(incident: IncidentRecord, outcome: Outcome): void {
+    const { adapters, appStore, incidents, i18n } = this.context;
+    if (outcome === 'unknown' || outcome === 'callOnly' || outcome === 'noContacts') return;
+    const isInFront = selectPresentedIncident(incidents.listIncidents())?.id === incident.id;
+    if (incident.countdownStartedAt === null || !isInFront) return;
+    runDetached(this.context, 'speak outcome', () =>
+      adapters.alarm.speakText(
+        i18n.t(`notifications.speech.${outcome}`),
+        selectLanguage(appStore.getState()),
+      ),
+    );
+  }
+}

@@ -1,0 +1,165 @@
+import type { Device } from '../../domain/device';
+import { SECOND_MS } from '../../domain/time';
+import type { BleConnection } from '../../interfaces/BleTransport';
+import type { RuntimeContext } from '../RuntimeContext';
+import { runDetached } from '../support/async';
+import { observeChanges } from '../support/observeChanges';
+import { Timer } from '../support/Timer';
+import { updateDevice } from './deviceRecord';
+import type { PacketHandler } from './PacketHandler';
+
+const RECONNECT_DELAYS_MS = [1, 2, 5, 10].map((seconds) => seconds * SECOND_MS);
+const MAX_RECONNECT_DELAY_MS = 10 * SECOND_MS;
+
+/** Three missed heartbeats at 5 s each, and a margin for jitter. */
+const HEARTBEAT_TIMEOUT_MS = 16 * SECOND_MS;
+
+export const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Keeps exactly one connection, or one attempt at it, to the paired device. */
+export class DeviceConnection {
+  /** Times the backoff, the connect timeout or the heartbeat timeout; only one applies at a time. */
+  private readonly timer: Timer;
+  private connection: BleConnection | null = null;
+  private failureCount = 0;
+  private expectsHeartbeats = false;
+  private isPaused = false;
+
+  constructor(
+    private readonly context: RuntimeContext,
+    private readonly packetHandler: PacketHandler,
+  ) {
+    this.timer = new Timer(context.clock);
+    observeChanges(
+      context.appStore,
+      ({ device }) => [device?.id],
+      () => this.resetDeviceState(),
+    );
+    observeChanges(
+      context.appStore,
+      ({ device, bluetoothState }) => [device?.id, bluetoothState === 'on'],
+      () => this.restartConnection(),
+    );
+    observeChanges(
+      context.appStore,
+      ({ device, isChecking }) => [device?.state, isChecking],
+      () => this.readSignalStrength(),
+    );
+  }
+
+  /** Frees the device, which serves one connection, for a pairing attempt. */
+  setPaused(isPaused: boolean): void {
+    if (isPaused === this.isPaused) return;
+    this.isPaused = isPaused;
+    this.restartConnection();
+  }
+
+  private readSignalStrength(): void {
+    const { connection } = this;
+    if (connection === null || this.context.appStore.getState().device?.state !== 'connected')
+      return;
+    runDetached(this.context, 'read signal strength', async () => {
+      const deviceRssi = await connection.readRssi();
+      if (connection === this.connection) this.context.appStore.setState({ deviceRssi });
+    });
+  }
+
+  private resetDeviceState(): void {
+    this.expectsHeartbeats = false;
+    this.packetHandler.forgetHeartbeat();
+    this.context.appStore.setState({ isHeartbeatMissing: false });
+  }
+
+  private restartConnection(): void {
+    const { device, bluetoothState } = this.context.appStore.getState();
+    this.closeConnection();
+    this.failureCount = 0;
+    if (device === null) return;
+    const canConnect = bluetoothState === 'on' && !this.isPaused;
+    updateDevice(this.context, { state: canConnect ? 'connecting' : 'disconnected' });
+    if (canConnect) this.openConnection(device);
+  }
+
+  private openConnection(device: Device): void {
+    const mode =
+      this.failureCount > this.getDirectRetryCount() || this.isIos() ? 'pending' : 'direct';
+    const startTimeout = (): void =>
+      this.timer.start(CONNECT_TIMEOUT_MS, () =>
+        this.reconnectDevice(device, new Error(`not subscribed within ${CONNECT_TIMEOUT_MS} ms`)),
+      );
+    if (mode === 'direct') startTimeout();
+    this.connection = this.context.adapters.ble.connect({
+      bleId: device.bleId,
+      mode,
+      onLinked: startTimeout,
+      onSubscribed: () => this.handleSubscription(device),
+      onPacket: (bytes) => this.handlePacket(device, bytes),
+      onClosed: (error) => this.reconnectDevice(device, error),
+    });
+  }
+
+  private handleSubscription(device: Device): void {
+    const { connection } = this;
+    this.failureCount = 0;
+    this.watchHeartbeats(device);
+    const { isHeartbeatMissing } = this.context.appStore.getState();
+    if (!isHeartbeatMissing)
+      updateDevice(this.context, { lastSeenAt: this.context.clock.getTime() });
+    updateDevice(this.context, { state: 'connected' });
+    runDetached(this.context, 'read firmware', async () => {
+      const firmware = await connection?.readFirmware();
+      if (firmware && connection === this.connection) updateDevice(this.context, { firmware });
+    });
+  }
+
+  private handlePacket(device: Device, bytes: Uint8Array): void {
+    const event = this.packetHandler.handlePacket(device.bleId, bytes);
+    if (event === null) return;
+    this.expectsHeartbeats ||= event.type === 'heartbeat';
+    this.watchHeartbeats(device);
+    const { appStore, clock } = this.context;
+    updateDevice(this.context, { lastSeenAt: clock.getTime(), batteryPct: event.batteryPct });
+    if (appStore.getState().isHeartbeatMissing) appStore.setState({ isHeartbeatMissing: false });
+  }
+
+  private watchHeartbeats(device: Device): void {
+    this.timer.stop();
+    if (!this.expectsHeartbeats) return;
+    this.timer.start(HEARTBEAT_TIMEOUT_MS, () => {
+      this.context.appStore.setState({ isHeartbeatMissing: true });
+      this.reconnectDevice(device, new Error(`no packet within ${HEARTBEAT_TIMEOUT_MS} ms`));
+    });
+  }
+
+  private reconnectDevice(device: Device, error: unknown): void {
+    this.context.adapters.logger.logFailure('hold device connection', error);
+    this.closeConnection();
+    updateDevice(this.context, { state: 'connecting' });
+
+    const retryIndex = this.failureCount++;
+    if (retryIndex === this.getDirectRetryCount()) {
+      this.openConnection(device);
+      return;
+    }
+    // On iOS the first retry was immediate, so the backoff starts with the second.
+    const delayMs = RECONNECT_DELAYS_MS[this.isIos() ? retryIndex - 1 : retryIndex];
+    this.timer.start(delayMs ?? MAX_RECONNECT_DELAY_MS, () => this.openConnection(device));
+  }
+
+  private closeConnection(): void {
+    this.timer.stop();
+    this.connection?.close();
+    this.connection = null;
+    this.packetHandler.handleDisconnect();
+    this.context.appStore.setState({ deviceRssi: null });
+  }
+
+  /** The retries before a request is left pending. A suspended iOS app runs no timer, so it has none. */
+  private getDirectRetryCount(): number {
+    return this.isIos() ? 0 : RECONNECT_DELAYS_MS.length;
+  }
+
+  private isIos(): boolean {
+    return this.context.adapters.platform === 'ios';
+  }
+}

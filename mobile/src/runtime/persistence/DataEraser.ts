@@ -1,0 +1,73 @@
+import { EMPTY_JOURNAL } from '../../domain/alertJournal';
+import { SECOND_MS } from '../../domain/time';
+import type { RuntimeContext } from '../RuntimeContext';
+import { EMPTY_DRIVER_DATA } from '../state';
+import { retryUntilSuccess } from '../support/async';
+import type { InstallToken } from './InstallToken';
+import type { ServerEraser } from './ServerEraser';
+import { markHistoryChanged } from './storageAccess';
+import type { StorageLoader } from './StorageLoader';
+
+/** "Delete all my data". */
+export class DataEraser {
+  private isErasurePending = false;
+
+  constructor(
+    private readonly context: RuntimeContext,
+    private readonly token: InstallToken,
+    private readonly loader: StorageLoader,
+    private readonly serverEraser: ServerEraser,
+  ) {}
+
+  async deleteAllData(): Promise<void> {
+    const { adapters, appStore } = this.context;
+    const oldToken = this.token.discardToken();
+    this.eraseMemory();
+    retryUntilSuccess(this.context, 'remove notifications', () =>
+      adapters.notifier.removeAllNotifications(),
+    );
+    retryUntilSuccess(this.context, 'clear image cache', () => adapters.mapImages.clearCache());
+    try {
+      await this.eraseStorage();
+    } catch (error) {
+      appStore.setState({ storageStatus: 'failed' });
+      retryUntilSuccess(this.context, 'erase storage', () => this.eraseStorage(), SECOND_MS);
+      throw error;
+    } finally {
+      if (oldToken !== null) this.serverEraser.eraseInstallations([oldToken]);
+    }
+  }
+
+  private eraseMemory(): void {
+    const { appStore, database, incidents } = this.context;
+    this.isErasurePending = true;
+    database.writable = null;
+    this.loader.cancelLoading();
+    this.serverEraser.cancelIncidentErasures();
+    // Android still counts the latest submissions, which hold no personal data.
+    const { nativeSubmissions } = incidents.getJournal();
+    incidents.store.setState({ incidents: [], journal: { ...EMPTY_JOURNAL, nativeSubmissions } });
+    appStore.setState(EMPTY_DRIVER_DATA);
+  }
+
+  private async eraseStorage(): Promise<void> {
+    const { appStore, database, incidents, secrets } = this.context;
+    if (!this.isErasurePending) return;
+    // Each store is erased even when the other fails.
+    const [, retiredTokens] = await Promise.all([
+      database.openDatabase().then((repositories) => repositories.eraseAll()),
+      secrets.eraseSecrets(),
+    ]);
+    const repositories = await database.openDatabase();
+    repositories.settings.saveSettings({ isInitialized: true });
+
+    this.isErasurePending = false;
+    database.writable = repositories;
+    this.token.restoreToken(null);
+    this.serverEraser.eraseInstallations(retiredTokens);
+    appStore.setState({ storageStatus: 'ready' });
+    markHistoryChanged(this.context);
+    // Notifies `IncidentWriter`, which could not write during the erasure.
+    incidents.updateJournal({});
+  }
+}

@@ -1,0 +1,77 @@
+import { SECOND_MS } from '../../domain/time';
+import type { RuntimeContext } from '../RuntimeContext';
+import { retryUntilSuccess } from '../support/async';
+import type { InstallToken } from './InstallToken';
+
+/** Until an incident's rows are erased, the server may still send its queued texts. */
+const MAX_INCIDENT_RETRY_DELAY_MS = 10 * SECOND_MS;
+
+/** Repeats the server's deletion requests until they succeed, across restarts. */
+export class ServerEraser {
+  private readonly pendingTokens = new Set<string>();
+  private readonly pendingIncidentIds = new Set<string>();
+
+  constructor(
+    private readonly context: RuntimeContext,
+    private readonly token: InstallToken,
+  ) {}
+
+  eraseIncident(incidentId: string): void {
+    if (this.pendingIncidentIds.has(incidentId)) return;
+    this.pendingIncidentIds.add(incidentId);
+    this.context.incidents.updateJournal(({ serverDeletionIds }) => ({
+      serverDeletionIds: [...new Set([...serverDeletionIds, incidentId])],
+    }));
+    retryUntilSuccess(
+      this.context,
+      'erase incident on server',
+      () => this.requestIncidentErasure(incidentId),
+      MAX_INCIDENT_RETRY_DELAY_MS,
+    );
+  }
+
+  resumeIncidentErasures(): void {
+    for (const incidentId of this.context.incidents.getJournal().serverDeletionIds)
+      this.eraseIncident(incidentId);
+  }
+
+  /** `DELETE /me` covers every incident, and a request with the next token would erase nothing. */
+  cancelIncidentErasures(): void {
+    this.pendingIncidentIds.clear();
+  }
+
+  eraseInstallations(tokens: readonly string[]): void {
+    for (const token of tokens) {
+      if (this.pendingTokens.has(token)) continue;
+      this.pendingTokens.add(token);
+      this.context.appStore.setState({ isServerDeletionPending: true });
+      retryUntilSuccess(this.context, 'erase installation on server', () =>
+        this.requestInstallationErasure(token),
+      );
+    }
+  }
+
+  private async requestIncidentErasure(incidentId: string): Promise<void> {
+    if (!this.pendingIncidentIds.has(incidentId)) return;
+    this.assertOnline();
+    await this.context.gateway.deleteIncident(this.token.getToken(), incidentId);
+    this.pendingIncidentIds.delete(incidentId);
+    this.context.incidents.updateJournal(({ serverDeletionIds }) => ({
+      serverDeletionIds: serverDeletionIds.filter((id) => id !== incidentId),
+    }));
+  }
+
+  private async requestInstallationErasure(token: string): Promise<void> {
+    const { appStore, gateway, secrets } = this.context;
+    this.assertOnline();
+    await gateway.deleteInstallation(token);
+    await secrets.removeRetiredToken(token);
+    this.pendingTokens.delete(token);
+    appStore.setState({ isServerDeletionPending: this.pendingTokens.size > 0 });
+  }
+
+  private assertOnline(): void {
+    if (!this.context.appStore.getState().isOnline)
+      throw new Error('the phone has no data connection');
+  }
+}

@@ -1,0 +1,74 @@
+import type { CheckId, ReadinessCheck } from '../../domain/readinessCheck';
+import { saveSettingsDetached } from '../persistence/storageAccess';
+import type { RuntimeContext } from '../RuntimeContext';
+import { selectReadiness } from '../selectors';
+import { removeNotification, showNotification } from '../support/notifications';
+import { observeChanges } from '../support/observeChanges';
+
+/** `DisconnectNotifier` reports the device, and the system reports the phone's battery. */
+const UNREPORTED_CHECK_IDS: CheckId[] = ['device', 'phoneBattery'];
+
+/** These fail briefly in every tunnel or restart, so they are judged once per device connection. */
+const TRANSIENT_CHECK_IDS: CheckId[] = ['data', 'server', 'sim', 'contacts', 'service'];
+
+/** Whether a failing check deserves its own notification beside the others that failed with it. */
+function isWorthReporting(
+  { id, hop, result }: ReadinessCheck,
+  lostIds: readonly CheckId[],
+): boolean {
+  if (id === 'backgroundLocationPermission') return !lostIds.includes('locationPermission');
+  if (id === 'contacts') return lostIds.length === 1;
+  return hop !== 'network' || result === 'critical';
+}
+
+/** Posts one notification when a check that used to pass fails, and removes it when it passes again. */
+export class ProblemNotifier {
+  constructor(private readonly context: RuntimeContext) {
+    observeChanges(
+      context.appStore,
+      ({ phoneStatus, bluetoothState, device }) => [
+        phoneStatus,
+        bluetoothState,
+        device?.batteryPct,
+      ],
+      () => this.reportLosses([...UNREPORTED_CHECK_IDS, ...TRANSIENT_CHECK_IDS]),
+    );
+  }
+
+  reportAllLosses(): void {
+    this.reportLosses(UNREPORTED_CHECK_IDS);
+  }
+
+  private reportLosses(skippedIds: readonly CheckId[]): void {
+    const state = this.context.appStore.getState();
+    if (state.device === null) return;
+    const checks = selectReadiness(state).checks.filter(({ id }) => !skippedIds.includes(id));
+    const wasPassing = ({ id }: ReadinessCheck): boolean => state.passingCheckIds.includes(id);
+    const lostChecks = checks.filter((check) => check.result !== 'ok' && wasPassing(check));
+    const lostIds = lostChecks.map(({ id }) => id);
+    const restoredIds = checks
+      .filter((check) => check.result === 'ok' && !wasPassing(check))
+      .map(({ id }) => id);
+    if (lostIds.length === 0 && restoredIds.length === 0) return;
+
+    const passingCheckIds = [
+      ...state.passingCheckIds.filter((id) => !lostIds.includes(id)),
+      ...restoredIds,
+    ];
+    this.context.appStore.setState({ passingCheckIds });
+    saveSettingsDetached(this.context, { passingCheckIds });
+    for (const id of restoredIds) removeNotification(this.context, `check-${id}`);
+    for (const check of lostChecks) {
+      if (isWorthReporting(check, lostIds)) this.notifyDriver(check.id);
+    }
+  }
+
+  private notifyDriver(checkId: CheckId): void {
+    showNotification(this.context, {
+      id: `check-${checkId}`,
+      priority: 'audible',
+      title: this.context.i18n.t(`checks.${checkId}.problem`),
+      body: this.context.i18n.t(`checks.${checkId}.consequence`),
+    });
+  }
+}

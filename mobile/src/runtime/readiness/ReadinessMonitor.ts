@@ -1,0 +1,100 @@
+import { MINUTE_MS } from '../../domain/time';
+import type { InstallToken } from '../persistence/InstallToken';
+import { saveSettingsDetached } from '../persistence/storageAccess';
+import { refreshRegionAndLock, type RuntimeContext } from '../RuntimeContext';
+import { selectIsConnected } from '../selectors';
+import type { AppState } from '../state';
+import { runDetached, tryOperation } from '../support/async';
+import { observeChanges } from '../support/observeChanges';
+import { Timer } from '../support/Timer';
+import { ProblemNotifier } from './ProblemNotifier';
+
+const RECHECK_INTERVAL_MS = MINUTE_MS;
+
+/** `GET /me` registers the installation, so it waits until there is something to protect. */
+function selectNeedsServer({ device, contacts }: AppState): boolean {
+  return device !== null || contacts.length > 0;
+}
+
+/** Collects the facts that `evaluateReadiness` judges. */
+export class ReadinessMonitor {
+  private readonly problemNotifier: ProblemNotifier;
+  private readonly recheckTimer: Timer;
+  private runningCheckCount = 0;
+  private serverRequestCount = 0;
+
+  constructor(
+    private readonly context: RuntimeContext,
+    private readonly token: InstallToken,
+  ) {
+    this.problemNotifier = new ProblemNotifier(context);
+    this.recheckTimer = new Timer(context.clock);
+    observeChanges(
+      context.appStore,
+      (state) => [selectIsConnected(state)],
+      () => this.handleConnectionChange(),
+    );
+    observeChanges(
+      context.appStore,
+      (state) => [selectNeedsServer(state), state.isOnline],
+      () => void this.checkServer(),
+    );
+  }
+
+  runChecks(): void {
+    runDetached(this.context, 'run checks', () => this.readAllStatuses());
+  }
+
+  async readPhoneStatus(): Promise<void> {
+    refreshRegionAndLock(this.context);
+    const phoneStatus = await tryOperation(this.context, 'read phone status', () =>
+      this.context.adapters.phone.readStatus(),
+    );
+    if (phoneStatus) this.context.appStore.setState({ phoneStatus });
+  }
+
+  private async readAllStatuses(): Promise<void> {
+    this.runningCheckCount += 1;
+    this.context.appStore.setState({ isChecking: true });
+    await Promise.all([this.readPhoneStatus(), this.checkServer()]);
+    this.runningCheckCount -= 1;
+    this.context.appStore.setState({ isChecking: this.runningCheckCount > 0 });
+  }
+
+  private handleConnectionChange(): void {
+    this.recheckTimer.stop();
+    if (!selectIsConnected(this.context.appStore.getState())) return;
+    this.scheduleRecheck();
+    runDetached(this.context, 'run connection checks', async () => {
+      await this.readAllStatuses();
+      this.problemNotifier.reportAllLosses();
+    });
+  }
+
+  private scheduleRecheck(): void {
+    this.recheckTimer.start(RECHECK_INTERVAL_MS, () => {
+      this.scheduleRecheck();
+      void this.readPhoneStatus();
+      if (!this.context.appStore.getState().serverCheck?.isReachable) void this.checkServer();
+    });
+  }
+
+  private async checkServer(): Promise<void> {
+    const { appStore, clock, gateway } = this.context;
+    const requestNumber = ++this.serverRequestCount;
+    if (!appStore.getState().isOnline || !selectNeedsServer(appStore.getState())) return;
+
+    const startedAt = clock.getTime();
+    const gatewayCapabilities = await tryOperation(this.context, 'check server', () =>
+      gateway.getCapabilities(this.token.getToken()),
+    );
+    if (!selectNeedsServer(appStore.getState())) return;
+    if (gatewayCapabilities) {
+      const latencyMs = clock.getTime() - startedAt;
+      appStore.setState({ gatewayCapabilities, serverCheck: { isReachable: true, latencyMs } });
+      saveSettingsDetached(this.context, { gatewayCapabilities });
+    } else if (requestNumber === this.serverRequestCount) {
+      appStore.setState({ serverCheck: { isReachable: false } });
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import type { ClockCheckpoint } from '../../domain/alertJournal';
+import type { Timestamp } from '../../domain/time';
+import type { Clock } from '../../interfaces/Clock';
+import type { Unsubscribe } from '../../interfaces/Unsubscribe';
+
+/** A smaller difference between the two clocks is jitter, not a change of the wall clock. */
+const CLOCK_TOLERANCE_MS = 250;
+
+/**
+ * The runtime's time base. It follows the wall clock, except while `isPinned` holds: then it
+ * advances with monotonic time alone, so that setting the phone's clock moves no deadline.
+ */
+export class SteadyClock {
+  private originAt: Timestamp;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly isPinned: (now: Timestamp) => boolean,
+  ) {
+    this.originAt = clock.getWallTime() - clock.getElapsedMs();
+  }
+
+  getTime(): Timestamp {
+    const steadyTime = Math.round(this.originAt + this.clock.getElapsedMs());
+    const wallTime = this.clock.getWallTime();
+    if (Math.abs(wallTime - steadyTime) <= CLOCK_TOLERANCE_MS || this.isPinned(steadyTime)) {
+      return steadyTime;
+    }
+    this.originAt += wallTime - steadyTime;
+    return wallTime;
+  }
+
+  convertWallTime(wallTime: Timestamp): Timestamp {
+    return Math.round(wallTime) + this.createCheckpoint().offsetMs;
+  }
+
+  createCheckpoint(): ClockCheckpoint {
+    const savedAt = this.getTime();
+    return { savedAt, offsetMs: savedAt - this.clock.getWallTime() };
+  }
+
+  /** Continues an earlier process's time base, and never from before its last write. */
+  restoreCheckpoint({ savedAt, offsetMs }: ClockCheckpoint): void {
+    const now = Math.max(savedAt, this.clock.getWallTime() + offsetMs);
+    this.originAt = now - this.clock.getElapsedMs();
+  }
+
+  startTimer(delayMs: number, callback: () => void): Unsubscribe {
+    return this.clock.startTimer(Math.max(0, delayMs), callback);
+  }
+}
