@@ -9,12 +9,13 @@ import { IconButton } from './IconButton';
 
 interface BackBarProps {
   title: string;
+  subtitle?: string;
   /** Defaults to the navigator's `goBack`. */
   onBack?: () => void;
   trailing?: ReactNode;
 }
 
-export function BackBar({ title, onBack, trailing }: BackBarProps): ReactElement {
+export function BackBar({ title, subtitle, onBack, trailing }: BackBarProps): ReactElement {
   const { t } = useTranslation();
   // useNavigation would throw on alert screens, which are outside the navigator.
   const navigation = useContext(NavigationContext);
@@ -25,9 +26,16 @@ export function BackBar({ title, onBack, trailing }: BackBarProps): ReactElement
         accessibilityLabel={t('common.back')}
         onPress={onBack ?? (() => navigation?.goBack())}
       />
-      <AppText role="heading" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSubtle">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
       {trailing}
     </View>
   );

@@ -15,6 +15,8 @@ export interface Confirmation {
   /** `critical` for deleting data or alerting the emergency number. */
   tone?: 'brand' | 'critical';
   onConfirm: () => void;
+  /** A second way to proceed. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 interface ConfirmationSheetProps {
@@ -32,11 +34,12 @@ export function ConfirmationSheet({ confirmation, onClose }: ConfirmationSheetPr
     icon = 'alert-triangle',
     tone = 'critical',
     onConfirm,
+    alternative,
   } = confirmation;
 
-  const handleConfirm = (): void => {
+  const closeAndRun = (action: () => void): void => {
     onClose();
-    onConfirm();
+    action();
   };
 
   return (
@@ -48,11 +51,19 @@ export function ConfirmationSheet({ confirmation, onClose }: ConfirmationSheetPr
             label={confirmLabel}
             variant={tone === 'critical' ? 'emergency' : 'primary'}
             size="large"
-            onPress={handleConfirm}
+            onPress={() => closeAndRun(onConfirm)}
           />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant="secondary"
+              size="large"
+              onPress={() => closeAndRun(alternative.onPress)}
+            />
+          )}
           <Button
             label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
+            variant={alternative ? 'text' : 'secondary'}
             size="large"
             onPress={onClose}
           />

@@ -22,6 +22,7 @@ import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
 import { EmergencyNumberScreen } from '../screens/settings/EmergencyNumberScreen';
 import { MessagePreviewScreen } from '../screens/settings/MessagePreviewScreen';
 import { StoredDataScreen } from '../screens/settings/StoredDataScreen';
+import { navigationRef } from './navigationRef';
 import { getInitialNavigationState } from './onboardingRoutes';
 import { Tabs } from './Tabs';
 import type { RootStackParamList } from './types';
@@ -41,6 +42,7 @@ export function RootStack(): ReactElement {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       initialState={getInitialNavigationState(onboardingStep)}
     >

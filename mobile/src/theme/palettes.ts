@@ -17,6 +17,7 @@ const FIXED_COLORS = {
   flare: '#FF8A5C',
 
   countdownGlow: '#62111B',
+  testGlow: '#3B1D7A',
   countdownProgress: '#FF5A64',
   countdownTrack: '#FFFFFF24',
   cancelProgress: '#5FDCA8',

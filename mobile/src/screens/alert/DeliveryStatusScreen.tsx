@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CallEmergencyButton } from '../../components/CallEmergencyButton';
+import { StatusHeader } from '../../components/StatusHeader';
+import { getCurrentMessages, isRetrying, isWaitingForService } from '../../domain/deliveryProgress';
+import { useAppState } from '../../hooks/useAppState';
+import { selectEmergencyNumbers } from '../../runtime/selectors';
+import { AlertScreenLayout } from './AlertScreenLayout';
+import { AnyNetworkBanner } from './AnyNetworkBanner';
+import { describeDelivery } from './describeDelivery';
+import { EmergencyTextBanner } from './EmergencyTextBanner';
+import { ExitActions } from './ExitActions';
+import type { IncidentProps } from './IncidentProps';
+import { LocationCard } from './LocationCard';
+import { RecipientStatusList } from './RecipientStatusList';
+import { RetractionButton } from './RetractionButton';
+import { RetryNowButton } from './RetryNowButton';
+
+export function DeliveryStatusScreen({ incident }: IncidentProps): ReactElement {
+  const { t } = useTranslation();
+  const { callNumber } = useAppState(selectEmergencyNumbers);
+  const messages = getCurrentMessages(incident);
+  const hasRetries = messages.some(isRetrying);
+  const needsHelp = incident.retractedAt === null;
+  const hasEmergencyRecipient = messages.some(({ recipient }) => recipient.role === 'emergency');
+
+  return (
+    <AlertScreenLayout
+      primaryAction={<CallEmergencyButton />}
+      secondaryActions={
+        <>
+          {hasRetries ? <RetryNowButton /> : <RetractionButton incident={incident} />}
+          <ExitActions incident={incident} closeLabel={t('common.close')} />
+        </>
+      }
+    >
+      <StatusHeader {...describeDelivery(t, incident, callNumber)} />
+      {needsHelp && hasEmergencyRecipient && <EmergencyTextBanner />}
+      <RecipientStatusList incident={incident} />
+      {needsHelp && isWaitingForService(incident) && <AnyNetworkBanner />}
+      {needsHelp && <LocationCard incident={incident} />}
+      {hasRetries && <RetractionButton incident={incident} />}
+    </AlertScreenLayout>
+  );
+}

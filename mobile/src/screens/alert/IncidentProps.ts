@@ -1,0 +1,5 @@
+import type { IncidentRecord } from '../../domain/incident';
+
+export interface IncidentProps {
+  incident: IncidentRecord;
+}
