@@ -1,4 +1,51 @@
 import type { profile as english } from '../en/profile';
 import type { Translation } from '../Translation';
 
-export const profile: Translation<typeof english> = {};
+export const profile: Translation<typeof english> = {
+  title: 'Tu perfil',
+  name: 'Tu nombre',
+  vehicle: 'Vehículo',
+  vehiclePlaceholder: 'Color, marca, modelo',
+  plate: 'Placa',
+  emergencyNumber: 'Número de emergencias',
+  optional: 'Opcional',
+  phone: 'Tu número de teléfono',
+  phoneHint: 'Se envía tras un choque para que puedan llamarte.',
+  medicalNote: 'Nota médica',
+  medicalNotePlaceholder: 'Alergias, afecciones, medicación',
+  medicalNoteHint: 'Aparece en tu pantalla al llamar a emergencias.',
+  shareNote: 'Enviar esta nota al {{number}}',
+  shareNoteHint: 'Solo tras un choque. Tus contactos nunca la reciben.',
+  preview: {
+    title: 'El mensaje que enviaremos',
+    caption_one: 'Ubicación de ejemplo · cabe en un mensaje',
+    caption_other: 'Ubicación de ejemplo · se envía en {{count}} partes',
+  },
+  texting: {
+    titles: {
+      available: 'Los mensajes al {{number}} no funcionan en todas partes',
+      needs_registration: 'Regístrate para poder escribir al {{number}}',
+      unavailable: 'Aquí el {{number}} no recibe mensajes',
+      unknown: 'Puede que el {{number}} no reciba mensajes',
+    },
+    regions: {
+      AU: 'En Australia hay que llamar.',
+      CA: 'En Canadá solo pueden escribir los usuarios registrados, y solo después de llamar.',
+      DE: 'En Alemania hay que llamar o usar la app nora.',
+      FR: 'En Francia los mensajes van al 114, pensado para quienes no pueden oír o hablar.',
+      GB: 'En el Reino Unido, registra este teléfono en emergencySMS. Un mensaje no está confirmado hasta que te responden.',
+      IE: 'En Irlanda, registra antes este teléfono en el servicio de mensajes del 112.',
+      KR: 'En Corea del Sur cualquiera puede escribir al 119.',
+      NO: 'En Noruega es para personas registradas con discapacidad auditiva o del habla y una SIM noruega.',
+      US: 'En EE. UU. depende de la central local.',
+    },
+    manualSend: 'En iPhone tienes que tocar Enviar tú.',
+    advice: 'Por eso también escribimos a tus contactos.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que cambiaste aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

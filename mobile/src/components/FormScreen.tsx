@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackBar } from './BackBar';
+import { Button } from './Button';
+import { SaveFailureBanner } from './SaveFailureBanner';
+import { Screen } from './Screen';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+interface FormScreenProps {
+  title: string;
+  form: {
+    submit: () => void;
+    isSaving: boolean;
+    hasSaveFailed: boolean;
+    hasUnsavedChanges: boolean;
+  };
+  children: ReactNode;
+}
+
+/** A screen with a pinned Save button, which asks before it discards changes. */
+export function FormScreen({ title, form, children }: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<BackBar title={title} />}
+      footer={
+        <>
+          <SaveFailureBanner isVisible={form.hasSaveFailed} />
+          <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.submit} />
+        </>
+      }
+    >
+      <UnsavedChangesGuard isActive={form.hasUnsavedChanges} />
+      {children}
+    </Screen>
+  );
+}

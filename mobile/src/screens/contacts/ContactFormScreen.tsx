@@ -1,0 +1,44 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '../../components/FormScreen';
+import { useRuntime } from '../../context/RuntimeContext';
+import type { RootScreenProps } from '../../navigation/types';
+import { ContactFields } from './ContactFields';
+import { ContactRoleFields } from './ContactRoleFields';
+import { DeleteContactButton } from './DeleteContactButton';
+import { useContactForm } from './useContactForm';
+
+export function ContactFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ContactForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { appStore } = useRuntime();
+  const { contactId, role: initialRole = 'designated' } = route.params ?? {};
+  // A snapshot, so that a save or deletion does not change the screen during its exit transition.
+  const [contacts] = useState(() => appStore.getState().contacts);
+  const contact = contacts.find(({ id }) => id === contactId);
+  const form = useContactForm({ role: initialRole, contact, onSaved: () => navigation.goBack() });
+  const role = useWatch({ control: form.control, name: 'role' });
+
+  const [isDeleted, setIsDeleted] = useState(false);
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  return (
+    <FormScreen
+      title={t(`contacts.form.${contact ? 'editTitle' : 'newTitle'}.${role}`)}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
+    >
+      <ContactFields form={form} />
+      <ContactRoleFields
+        form={form}
+        otherContacts={contacts.filter(({ id }) => id !== contactId)}
+      />
+      {contact && <DeleteContactButton contact={contact} onDeleted={() => setIsDeleted(true)} />}
+    </FormScreen>
+  );
+}

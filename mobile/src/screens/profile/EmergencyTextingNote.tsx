@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { useRuntime } from '../../context/RuntimeContext';
+import type { EmergencyNumbers } from '../../domain/emergencyNumbers';
+import { formatPhoneNumber } from '../../domain/phoneNumber';
+import { canGatewayReach } from '../../domain/route';
+import { useAppState } from '../../hooks/useAppState';
+import { useDraftEmergencyNumbers } from './useDraftEmergencyNumbers';
+import type { ProfileForm } from './useProfileForms';
+
+const DESCRIBED_REGIONS = ['AU', 'CA', 'DE', 'FR', 'GB', 'IE', 'KR', 'NO', 'US'] as const;
+
+function describeRegion(t: TFunction, { region, textStatus }: EmergencyNumbers): string | null {
+  const describedRegion = DESCRIBED_REGIONS.find((code) => code === region);
+  if (describedRegion === undefined || textStatus === 'unknown') return null;
+  return t(`profile.texting.regions.${describedRegion}`);
+}
+
+export function EmergencyTextingNote({ form }: { form: ProfileForm }): ReactElement {
+  const { t } = useTranslation();
+  const { platform } = useRuntime();
+  const capabilities = useAppState((state) => state.gatewayCapabilities);
+  const numbers = useDraftEmergencyNumbers(form);
+  const { smsNumber, textStatus } = numbers;
+  const needsManualSend =
+    platform === 'ios' && textStatus !== 'unavailable' && !canGatewayReach(smsNumber, capabilities);
+
+  const sentences = [
+    describeRegion(t, numbers),
+    needsManualSend && t('profile.texting.manualSend'),
+    t('profile.texting.advice'),
+  ];
+  return (
+    <Banner
+      tone="warning"
+      title={t(`profile.texting.titles.${textStatus}`, { number: formatPhoneNumber(smsNumber) })}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../components/FormTextField';
+import { RowGroup } from '../../components/RowGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { formatPhoneNumber } from '../../domain/phoneNumber';
+import { useAppState } from '../../hooks/useAppState';
+import { selectEmergencyNumbers } from '../../runtime/selectors';
+import type { ProfileForm } from './useProfileForms';
+
+export function MedicalNoteFields({ form }: { form: ProfileForm }): ReactElement {
+  const { t } = useTranslation();
+  const { smsNumber } = useAppState(selectEmergencyNumbers);
+  const { field: sharing } = useController({ control: form.control, name: 'sharesMedicalNote' });
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="medicalNote"
+        label={t('profile.medicalNote')}
+        placeholder={t('profile.medicalNotePlaceholder')}
+        hint={t('profile.medicalNoteHint')}
+        multiline
+        autoComplete="off"
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <RowGroup>
+        <SwitchRow
+          title={t('profile.shareNote', { number: formatPhoneNumber(smsNumber) })}
+          subtitle={t('profile.shareNoteHint')}
+          value={sharing.value}
+          onValueChange={sharing.onChange}
+        />
+      </RowGroup>
+    </>
+  );
+}
