@@ -1,0 +1,99 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Screen } from '../../components/Screen';
+import { TitleBar } from '../../components/TitleBar';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { SCREEN_MARGIN } from '../../theme/metrics';
+import { buildHistoryItems, type HistoryItem } from './buildHistoryItems';
+import { IncidentRow } from './IncidentRow';
+import { PeriodHeader } from './PeriodHeader';
+import { useIncidentDeletion } from './useIncidentDeletion';
+import { useIncidentPages } from './useIncidentPages';
+import { useVisibleHistory } from './useVisibleHistory';
+
+function renderHistoryItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
+  return item.type === 'header' ? <PeriodHeader item={item} /> : <IncidentRow item={item} />;
+}
+
+export function IncidentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { testAlert } = useRuntime();
+  const bottomClearance = useBottomClearance();
+  const { historyVersion, todayStart } = useVisibleHistory();
+  const { incidents, hasFailed, loadNextPage, reloadPages } = useIncidentPages(historyVersion);
+  const items = useMemo(
+    () => buildHistoryItems(incidents ?? [], todayStart),
+    [incidents, todayStart],
+  );
+  const deletion = useIncidentDeletion();
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  useScrollToTop(listRef);
+
+  const header = (
+    <>
+      <TitleBar
+        title={t('incidents.title')}
+        trailing={
+          items.length > 0 && (
+            <Button
+              label={t('incidents.deletion.all.action')}
+              variant="text"
+              size="small"
+              onPress={deletion.confirmDeletion}
+            />
+          )
+        }
+      />
+      {hasFailed && (
+        <ErrorBanner
+          title={t('incidents.loadFailed')}
+          action={{ label: t('common.retry'), onPress: reloadPages }}
+        />
+      )}
+      {deletion.hasFailed && !hasFailed && <ErrorBanner title={t('incidents.deletion.failed')} />}
+    </>
+  );
+
+  if (incidents?.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="shield"
+          title={t('incidents.empty.title')}
+          message={t('incidents.empty.body')}
+        >
+          <Button
+            label={t('incidents.empty.action')}
+            icon="play"
+            variant="secondary"
+            onPress={() => testAlert.startTest()}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderHistoryItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        // By default a new first row would be inserted above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomClearance }}
+      />
+    </Screen>
+  );
+}
