@@ -9,6 +9,7 @@ import { checkSeed } from './checkSchedule';
 
 const optionsSchema = z.object({
   seconds: z.coerce.number().min(0).default(60),
+  count: z.coerce.number().int().min(1).default(Infinity),
   cores: z.coerce.number().int().min(1).default(availableParallelism()),
   seed: z.coerce.number().int().min(0).default(1),
 });
@@ -31,8 +32,8 @@ async function runSeed(seed: number): Promise<SeedResult> {
   }
 }
 
-/** Hands consecutive seeds to one worker process per core. Each worker runs at least one. */
-async function distributeSeeds({ seconds, cores, seed: firstSeed }: Options): Promise<void> {
+/** Hands consecutive seeds to one worker process per core, until `seconds` or `count` is reached. */
+async function distributeSeeds({ seconds, count, cores, seed: firstSeed }: Options): Promise<void> {
   const endsAtMs = performance.now() + seconds * SECOND_MS;
   let nextSeed = firstSeed;
   let failureCount = 0;
@@ -45,7 +46,8 @@ async function distributeSeeds({ seconds, cores, seed: firstSeed }: Options): Pr
         failureCount += 1;
         console.log(failureLine);
       }
-      if (seed !== null && performance.now() >= endsAtMs) return void worker.disconnect();
+      const isFinished = nextSeed - firstSeed >= count || performance.now() >= endsAtMs;
+      if (isFinished) return void worker.disconnect();
       seed = nextSeed++;
       worker.send(seed);
     });
@@ -54,6 +56,7 @@ async function distributeSeeds({ seconds, cores, seed: firstSeed }: Options): Pr
   };
   await Promise.all(Array.from({ length: cores }, runWorker));
 
+  if (nextSeed === firstSeed) throw new Error(`no schedule started within ${seconds} seconds`);
   const seedRange = `seeds ${firstSeed} to ${nextSeed - 1}`;
   console.log(`${nextSeed - firstSeed} schedules (${seedRange}), ${failureCount} failed`);
   if (failureCount > 0) process.exitCode = 1;
