@@ -13,10 +13,6 @@ export const onboarding = {
     cancellation: 'You get {{seconds}} seconds to cancel',
     messaging: 'We text your location for you',
     start: 'Get started',
-    deletionPending: {
-      title: 'Deleted from this phone',
-      message: 'Our server hasn’t confirmed erasing its records yet. We keep asking until it does.',
-    },
   },
   permissions: { title: 'Let Mileflare act for you' },
   pairing: { skip: 'Pair later' },

@@ -19,7 +19,7 @@ export const home: Translation<typeof english> = {
     states: { connected: 'Conectado', connecting: 'Reconectando', disconnected: 'Desconectado' },
     battery: 'Batería',
     lowBattery: '{{percent}}% · Baja',
-    lastSeen: 'Última señal',
+    lastSeen: 'Visto',
     gps: 'GPS',
     unknown: 'Sin datos',
     gpsStates: { off: 'Apagado', paused: 'En pausa', searching: 'Sin señal' },
@@ -38,7 +38,7 @@ export const home: Translation<typeof english> = {
     cancel: 'Cancelar la prueba',
   },
   recipients: {
-    title: 'Tras un choque avisamos a',
+    title: 'Si chocas, avisamos\u00a0a',
     addTitle: 'Añade un contacto',
     addHint: 'Para que un SOS llegue a alguien',
     unreachableTitle: 'No podemos avisar a nadie por ti',

@@ -16,11 +16,6 @@ export const onboarding: Translation<typeof english> = {
     cancellation: 'Tienes {{seconds}} segundos para cancelar',
     messaging: 'Enviamos tu ubicación por ti',
     start: 'Empezar',
-    deletionPending: {
-      title: 'Datos eliminados de este teléfono',
-      message:
-        'Nuestro servidor aún no confirma que borró sus registros. Insistiremos hasta que lo haga.',
-    },
   },
   permissions: { title: 'Deja que Mileflare actúe por ti' },
   pairing: { skip: 'Vincular más tarde' },

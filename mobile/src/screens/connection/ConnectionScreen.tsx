@@ -25,6 +25,7 @@ export function ConnectionScreen(): ReactElement {
   const runtime = useRuntime();
   const readiness = useAppState(selectReadiness);
   const isChecking = useAppState((state) => state.isChecking);
+  const hasPhoneStatus = useAppState((state) => state.phoneStatus !== null);
   const describeProblem = useProblemDescriber();
   const summary = useCheckSummary();
   const summaryText = isChecking ? t('connection.summary.checking') : summary.text;
@@ -45,8 +46,8 @@ export function ConnectionScreen(): ReactElement {
       }
     >
       <Card>
-        <HopChain checks={readiness.checks} />
-        <Divider />
+        {hasPhoneStatus && <HopChain checks={readiness.checks} />}
+        {hasPhoneStatus && <Divider />}
         <AppText
           variant="label"
           color={TONES[isChecking ? 'neutral' : summary.tone].foreground}

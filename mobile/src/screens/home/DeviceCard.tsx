@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DeviceIllustration } from '../../components/DeviceIllustration';
@@ -10,6 +11,7 @@ import { StatusBadge, type StatusBadgeProps } from '../../components/StatusBadge
 import type { DeviceState } from '../../domain/device';
 import { useAppState } from '../../hooks/useAppState';
 import type { RootNavigation } from '../../navigation/types';
+import { SPACING } from '../../theme/metrics';
 import { DeviceReadings } from './DeviceReadings';
 
 const STATE_BADGES: Record<DeviceState, Omit<StatusBadgeProps, 'label'>> = {
@@ -27,7 +29,7 @@ export function DeviceCard(): ReactElement {
 
   if (device === null) {
     return (
-      <RowGroup>
+      <RowGroup style={styles.card}>
         <Row
           leading={<DeviceIllustration isActive={false} />}
           title={t('home.device.none')}
@@ -47,7 +49,7 @@ export function DeviceCard(): ReactElement {
   // A link that carries no heartbeats is being re-established, and would carry no crash either.
   const state = device.state === 'connected' && isHeartbeatMissing ? 'connecting' : device.state;
   return (
-    <RowGroup>
+    <RowGroup style={styles.card}>
       <Row
         leading={<DeviceIllustration isActive={state === 'connected'} />}
         title={device.name}
@@ -58,3 +60,7 @@ export function DeviceCard(): ReactElement {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.xs },
+});
