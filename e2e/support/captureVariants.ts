@@ -1,17 +1,21 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 
 import type { PreviewPage } from './PreviewPage';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
-const LAYOUT_DELAY_MS = 200;
+const LAYOUT_DELAY_MS = 100;
 
+/** Spanish comes last, because selecting it stores a profile. */
 const VARIANTS = [
-  { name: 'light', colorScheme: 'light', isSpanish: false },
-  { name: 'dark', colorScheme: 'dark', isSpanish: false },
-  { name: 'spanish', colorScheme: 'light', isSpanish: true },
+  { name: 'light', size: LARGE_PHONE },
+  { name: 'dark', size: LARGE_PHONE },
+  { name: 'light', size: SMALL_PHONE },
+  { name: 'dark', size: SMALL_PHONE },
+  { name: 'spanish', size: SMALL_PHONE },
+  { name: 'spanish', size: LARGE_PHONE },
 ] as const;
 
 interface Screenshot {
@@ -49,6 +53,17 @@ async function waitForLayout(app: PreviewPage): Promise<void> {
   await app.waitForPaint();
 }
 
+/**
+ * The insets change after the size, and in a browser a change of padding alone fires no `onLayout`.
+ * The second resize makes every view measure itself again.
+ */
+async function resizePhone(app: PreviewPage, { width, height }: ViewportSize): Promise<void> {
+  if (app.page.viewportSize()?.width === width) return;
+  await app.page.setViewportSize({ width: width + 1, height });
+  await waitForLayout(app);
+  await app.page.setViewportSize({ width, height });
+}
+
 export async function captureVariants(
   app: PreviewPage,
   outputDirectory: string,
@@ -56,23 +71,19 @@ export async function captureVariants(
   const { page } = app;
   const screenshots: Screenshot[] = [];
   const captureScreen = async (name: string, width: number): Promise<void> => {
+    await waitForLayout(app);
     const png = await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
     screenshots.push({ width, png });
   };
 
-  for (const { name, colorScheme, isSpanish } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    if (isSpanish) await switchToSpanish(app);
-    for (const { width, height } of [LARGE_PHONE, SMALL_PHONE]) {
-      await page.setViewportSize({ width, height });
-      await scrollToEdge(page, 'start');
-      await waitForLayout(app);
-      await captureScreen(`${name}-${width}`, width);
-      if (!(await scrollToEdge(page, 'end'))) continue;
-      await waitForLayout(app);
-      await captureScreen(`${name}-${width}-end`, width);
-      await scrollToEdge(page, 'start');
-    }
+  for (const { name, size } of VARIANTS) {
+    await page.emulateMedia({ colorScheme: name === 'dark' ? 'dark' : 'light' });
+    if (name === 'spanish') await switchToSpanish(app);
+    await resizePhone(app, size);
+    await scrollToEdge(page, 'start');
+    await captureScreen(`${name}-${size.width}`, size.width);
+    if (await scrollToEdge(page, 'end'))
+      await captureScreen(`${name}-${size.width}-end`, size.width);
   }
   return screenshots;
 }

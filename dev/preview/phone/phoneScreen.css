@@ -13,22 +13,22 @@ body > div[style*='safe-area-inset-top'] {
   scrollbar-width: none;
 }
 
-.system-bars {
+.system-bars > * {
   position: fixed;
-  inset: 0;
   color: white;
   mix-blend-mode: difference;
   pointer-events: none;
 }
 
 .status-bar {
+  inset: 0 0 auto;
   display: flex;
   align-items: center;
   justify-content: space-between;
   height: var(--inset-top);
   padding: 0 30px;
   font:
-    600 14px system-ui,
+    14px Inter_700Bold,
     sans-serif;
 }
 
@@ -37,7 +37,6 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 .home-indicator {
-  position: absolute;
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
