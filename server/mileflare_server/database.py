@@ -8,7 +8,6 @@ from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import event
-from sqlalchemy.dialects import postgresql, sqlite
 
 from .models import Base
 
@@ -38,14 +37,11 @@ def is_sqlite() -> bool:
 
 def configure_sqlite(connection: sqlite3.Connection, _connection_record: object) -> None:
     connection.execute("PRAGMA journal_mode = WAL")
-    connection.execute("PRAGMA synchronous = FULL")
+    # A commit survives SIGKILL. Only a power failure can undo one, and the app repeats a queued
+    # request. FULL would stall every request on three disk flushes for each message.
+    connection.execute("PRAGMA synchronous = NORMAL")
     connection.execute("PRAGMA foreign_keys = ON")
     connection.execute("PRAGMA secure_delete = ON")
-
-
-def build_upsert(model: type[Base]) -> sqlite.Insert | postgresql.Insert:
-    """Return an INSERT statement that supports `on_conflict_do_update`."""
-    return sqlite.insert(model) if is_sqlite() else postgresql.insert(model)
 
 
 def erase_deleted_bytes() -> None:

@@ -9,26 +9,35 @@ from http import HTTPStatus
 from ipaddress import IPv4Address, IPv6Network, ip_address
 
 from flask import request
-from sqlalchemy import distinct, func, select
+from sqlalchemy import bindparam, distinct, func, select, text
 
-from .database import build_upsert, db
+from .database import db
 from .errors import ApiError
-from .models import AddressUsage, MessageUsage
+from .models import MessageUsage
 from .settings import get_settings
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+SELECT_USAGE_COUNTS = select(
+    func.count(),
+    func.count(distinct(MessageUsage.recipient_hash)).filter(
+        MessageUsage.recipient_hash != bindparam("recipient_hash")
+    ),
+).where(MessageUsage.installation_id == bindparam("installation_id"))
+UPSERT_ADDRESS_USAGE = text("""
+    INSERT INTO address_usage (address_hash, installation_count, created_at)
+    VALUES (:address_hash, 1, :now)
+    ON CONFLICT (address_hash)
+    DO UPDATE SET installation_count = address_usage.installation_count + 1
+    RETURNING installation_count
+""")
 
 
 def count_message(installation_id: str, recipient_hash: str) -> None:
     """Count a new message against the installation's limits."""
     settings = get_settings()
     message_count, other_recipient_count = db.session.execute(
-        select(
-            func.count(),
-            func.count(distinct(MessageUsage.recipient_hash)).filter(
-                MessageUsage.recipient_hash != recipient_hash
-            ),
-        ).where(MessageUsage.installation_id == installation_id)
+        SELECT_USAGE_COUNTS, {"installation_id": installation_id, "recipient_hash": recipient_hash}
     ).one()
     if message_count >= settings.max_messages_per_day:
         message = f"limit of {settings.max_messages_per_day} messages in 24 hours reached"
@@ -47,15 +56,9 @@ def count_registration() -> None:
     """Count a new installation against the limit of the request's client address."""
     limit = get_settings().max_installations_per_address
     address_hash = hashlib.sha256(get_client_network().encode()).hexdigest()
-    installation_count = db.session.execute(
-        build_upsert(AddressUsage)
-        .values(address_hash=address_hash, installation_count=1, created_at=time.time())
-        .on_conflict_do_update(
-            index_elements=[AddressUsage.address_hash],
-            set_={"installation_count": AddressUsage.installation_count + 1},
-        )
-        .returning(AddressUsage.installation_count)
-    ).scalar_one()
+    installation_count = db.session.scalar(
+        UPSERT_ADDRESS_USAGE, {"address_hash": address_hash, "now": time.time()}
+    )
     if installation_count > limit:
         message = f"limit of {limit} new installations from one address in 24 hours reached"
         raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "installation_limit_exceeded", message)

@@ -68,7 +68,7 @@ class Settings(BaseSettings):
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_ca_file: FilePath | None = None
-    smtp_username: str | None = None
+    smtp_username: str | None = Field(default=None, pattern="^[ -~]+$")
     smtp_password: SecretStr | None = None
     smtp_timeout_seconds: PositiveFloat = 10
     smtp_connection_count: PositiveInt = 16
@@ -99,6 +99,8 @@ class Settings(BaseSettings):
             raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
         if self.smtp_password and self.smtp_security == "none":
             raise ValueError("SMTP_PASSWORD requires SMTP_SECURITY to be starttls or tls")
+        if self.smtp_password and not self.smtp_password.get_secret_value().isascii():
+            raise ValueError("SMTP_PASSWORD must be ASCII, which is all that smtplib can send")
         if self.lease_seconds < 3 * self.queue_poll_seconds:
             raise ValueError("LEASE_SECONDS must be at least 3 times QUEUE_POLL_SECONDS")
         return self

@@ -7,8 +7,9 @@ from .installations import register_installation
 from .models import FailureCode, MessageStatus
 from .recipients import resolve_mailbox
 from .request_parser import request_parser
+from .results import wait_for_result
 from .schemas import SmsRequestSchema, SmsStatusSchema
-from .submission import submit_message, wait_for_result
+from .submission import submit_message
 from .tasks import enqueue_message
 
 blueprint = Blueprint("sms", __name__)

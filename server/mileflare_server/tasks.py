@@ -11,6 +11,7 @@ from . import message_queue
 from .live_status import emit_status
 from .mail import build_mail
 from .models import FailureCode, Message, MessageStatus
+from .results import notify_waiting_requests
 from .settings import Settings, get_settings
 from .smtp_client import get_smtp_client
 from .smtp_errors import SmtpError
@@ -98,4 +99,5 @@ def finish_message(message: Message, error: FailureCode | None) -> None:
     status = MessageStatus.FAILED if error else MessageStatus.SENT
     message_queue.record_result(message.id, status, error)
     logger.info("message %s finished: %s", message.id, error or status)
+    notify_waiting_requests(message.id)
     emit_status(message, status, error)

@@ -71,7 +71,7 @@ def base_settings(smtp, database_url, broker_settings):
 @pytest.fixture
 def build_app(base_settings, monkeypatch):
     """Build a migrated application whose tasks run at once, in the thread that enqueues them."""
-    monkeypatch.setattr("mileflare_server.submission.RESULT_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr("mileflare_server.results.RESULT_TIMEOUT_SECONDS", 0)
     engines = []
 
     def build(**overrides):

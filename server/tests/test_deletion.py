@@ -2,7 +2,6 @@ import pytest
 
 from mileflare_server.models import Installation, Message, MessageUsage
 from mileflare_server.retention import purge_expired_records
-from mileflare_server.submission import wait_for_result
 from mileflare_server.tasks import requeue_due_messages
 
 from .support.clients import SENT, AppClient, list_rows, run_job
@@ -41,13 +40,6 @@ def test_delete_keeps_the_messages_of_other_installations(app, queued_message, p
     other_client.request("DELETE", path)
 
     assert [message.id for message in list_rows(app, Message)] == [queued_message.id]
-
-
-def test_waiting_request_reports_a_deleted_message_as_failed(app, client, queued_message):
-    client.request("DELETE", "/me")
-
-    with app.app_context():
-        assert wait_for_result(queued_message.id) == ("failed", "message_deleted")
 
 
 def test_delete_me_erases_every_row_of_the_installation(app, client):

@@ -65,11 +65,12 @@ def test_invalid_variable_is_named_in_the_error(load_environment, name, value):
         load_environment(**{name: value})
 
 
-def test_password_without_tls_is_refused_and_not_printed(load_environment):
-    with pytest.raises(SettingsError, match="SMTP_SECURITY") as error_info:
-        load_environment(SMTP_SECURITY="none", SMTP_USERNAME="user", SMTP_PASSWORD="secret-value")
+@pytest.mark.parametrize(("security", "password"), [("none", "secret"), ("tls", "contraseña")])
+def test_unusable_password_is_refused_and_not_printed(load_environment, security, password):
+    with pytest.raises(SettingsError, match="SMTP_PASSWORD") as error_info:
+        load_environment(SMTP_SECURITY=security, SMTP_USERNAME="user", SMTP_PASSWORD=password)
 
-    assert "secret-value" not in str(error_info.value)
+    assert password not in str(error_info.value)
 
 
 def test_server_exits_at_startup_with_invalid_settings(deployment):
