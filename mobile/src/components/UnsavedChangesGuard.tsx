@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useConfirmation } from '../context/ConfirmationContext';
 
@@ -11,7 +10,6 @@ export function UnsavedChangesGuard({ isActive }: { isActive: boolean }): null {
   const requestConfirmation = useConfirmation();
 
   usePreventRemove(isActive, ({ data }) => {
-    Keyboard.dismiss();
     requestConfirmation({
       icon: 'edit-3',
       title: t('profile.discard.title'),

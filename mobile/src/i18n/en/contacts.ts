@@ -58,6 +58,6 @@ export const contacts = {
       'This is your only contact. Nobody you know will get a text after a crash or an SOS press.',
     insurer: 'You’ll no longer be able to call them after an SOS press.',
     nextSosContact: 'An SOS press will call {{name}} instead.',
-    failed: { title: 'We couldn’t delete this contact', body: 'Nothing has changed. Try again.' },
+    failed: 'We couldn’t delete this contact. Please try again.',
   },
 } as const;

@@ -19,12 +19,6 @@ export const profile = {
     caption_other: 'Example location · sent in {{count}} parts',
   },
   texting: {
-    titles: {
-      available: 'Texting {{number}} doesn’t work everywhere',
-      needs_registration: 'Register before you can text {{number}}',
-      unavailable: '{{number}} doesn’t take texts here',
-      unknown: '{{number}} may not take texts',
-    },
     regions: {
       AU: 'In Australia you have to call.',
       CA: 'In Canada only registered users can text, and only after calling.',

@@ -23,7 +23,7 @@ export const settings = {
     smsNumberHint: 'Only if your regional center takes texts on its own number.',
     abroad: {
       title: 'You’re abroad, so we use {{callNumber}}',
-      body: 'The numbers below apply again at home. If you change the number to call, this country becomes your home.',
+      body: 'The numbers below apply again at home. If you change either one, we’ll use both in this country instead.',
     },
     travel: {
       section: 'When you’re abroad',
@@ -57,18 +57,12 @@ export const settings = {
     },
   },
   device: {
-    none: 'No device',
-    noneBody: 'Pair it to detect crashes',
     rowBody: 'Re-pair or forget',
     pair: 'Pair a device',
     pairAgain: 'Re-pair',
     pairAgainBody: 'This device stays paired until another one connects',
-    connected: 'Connected',
-    notConnected: 'Not connected',
-    battery: 'Battery',
     firmware: 'Software',
     pairedAt: 'Paired',
-    unknown: 'Unknown',
     forget: {
       action: 'Forget this device',
       title: 'Forget this device?',
@@ -139,7 +133,6 @@ export const settings = {
     sending: 'Texts that are still waiting will never be sent.',
     confirm: 'Delete everything',
     inProgress: 'Deleting…',
-    failed: 'Some data is still on this phone. We’ll keep trying, or tap to try now.',
   },
   serverDeletion: {
     title: 'Still deleting from our server',

@@ -20,7 +20,7 @@ export const contacts: Translation<typeof english> = {
   },
   introduction: {
     title: 'Avisa a {{name}}',
-    body: 'Para que una alerta nunca parezca spam.',
+    body: 'Así una alerta no parecerá spam.',
     action: 'Escribir a {{name}}',
     failed: 'No pudimos abrir Mensajes. Inténtalo de nuevo.',
   },
@@ -61,9 +61,6 @@ export const contacts: Translation<typeof english> = {
       'Es tu único contacto. Nadie que conozcas recibirá un mensaje tras un choque ni cuando pulses SOS.',
     insurer: 'Ya no podrás llamarle después de pulsar SOS.',
     nextSosContact: 'Al pulsar SOS se llamará a {{name}}.',
-    failed: {
-      title: 'No pudimos eliminar este contacto',
-      body: 'No cambió nada. Inténtalo de nuevo.',
-    },
+    failed: 'No pudimos eliminar este contacto. Inténtalo de nuevo.',
   },
 };

@@ -22,12 +22,6 @@ export const profile: Translation<typeof english> = {
     caption_other: 'Ubicación de ejemplo · se envía en {{count}} partes',
   },
   texting: {
-    titles: {
-      available: 'Los mensajes al {{number}} no funcionan en todas partes',
-      needs_registration: 'Regístrate para poder escribir al {{number}}',
-      unavailable: 'Aquí el {{number}} no recibe mensajes',
-      unknown: 'Puede que el {{number}} no reciba mensajes',
-    },
     regions: {
       AU: 'En Australia hay que llamar.',
       CA: 'En Canadá solo pueden escribir los usuarios registrados, y solo después de llamar.',

@@ -26,7 +26,7 @@ export const settings: Translation<typeof english> = {
     smsNumberHint: 'Solo si tu central regional recibe mensajes en un número propio.',
     abroad: {
       title: 'Estás en el extranjero: usamos el {{callNumber}}',
-      body: 'Los números de abajo vuelven a usarse en tu país. Si cambias el número para llamar, este país pasa a ser el tuyo.',
+      body: 'Los números de abajo vuelven a usarse en tu país. Si cambias alguno, pasaremos a usar ambos en este país.',
     },
     travel: {
       section: 'En el extranjero',
@@ -60,18 +60,12 @@ export const settings: Translation<typeof english> = {
     },
   },
   device: {
-    none: 'Sin dispositivo',
-    noneBody: 'Vincúlalo para detectar choques',
     rowBody: 'Volver a vincular u olvidar',
     pair: 'Vincular un dispositivo',
     pairAgain: 'Volver a vincular',
     pairAgainBody: 'Este sigue vinculado hasta que se conecte otro',
-    connected: 'Conectado',
-    notConnected: 'Sin conexión',
-    battery: 'Batería',
     firmware: 'Software',
     pairedAt: 'Vinculado',
-    unknown: 'Sin datos',
     forget: {
       action: 'Olvidar este dispositivo',
       title: '¿Olvidar este dispositivo?',
@@ -143,8 +137,6 @@ export const settings: Translation<typeof english> = {
     sending: 'Los mensajes pendientes nunca se enviarán.',
     confirm: 'Eliminar todo',
     inProgress: 'Eliminando…',
-    failed:
-      'Aún quedan datos en este teléfono. Seguiremos intentándolo, o toca para intentarlo ahora.',
   },
   serverDeletion: {
     title: 'Falta borrar en nuestro servidor',

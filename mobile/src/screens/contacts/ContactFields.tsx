@@ -30,7 +30,7 @@ export function ContactFields({ form }: { form: ContactForm }): ReactElement {
       <Button
         label={t('contacts.picker.action')}
         icon="book-open"
-        variant="secondary"
+        variant="brandOutline"
         isBusy={picker.isPending}
         onPress={picker.run}
       />

@@ -3,11 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/FormScreen';
+import { IconButton } from '../../components/IconButton';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { RootScreenProps } from '../../navigation/types';
 import { ContactFields } from './ContactFields';
 import { ContactRoleFields } from './ContactRoleFields';
-import { DeleteContactButton } from './DeleteContactButton';
+import { useContactDeletion } from './useContactDeletion';
 import { useContactForm } from './useContactForm';
 
 export function ContactFormScreen({
@@ -23,7 +24,7 @@ export function ContactFormScreen({
   const form = useContactForm({ role: initialRole, contact, onSaved: () => navigation.goBack() });
   const role = useWatch({ control: form.control, name: 'role' });
 
-  const [isDeleted, setIsDeleted] = useState(false);
+  const { confirmDeletion, isDeleted, hasFailed: hasDeletionFailed } = useContactDeletion();
   useEffect(() => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
@@ -32,13 +33,23 @@ export function ContactFormScreen({
     <FormScreen
       title={t(`contacts.form.${contact ? 'editTitle' : 'newTitle'}.${role}`)}
       form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
+      headerAction={
+        contact && (
+          <IconButton
+            icon="trash-2"
+            tone="critical"
+            accessibilityLabel={t('contacts.deletion.action')}
+            onPress={() => confirmDeletion(contact)}
+          />
+        )
+      }
+      error={hasDeletionFailed ? t('contacts.deletion.failed') : undefined}
     >
       <ContactFields form={form} />
       <ContactRoleFields
         form={form}
         otherContacts={contacts.filter(({ id }) => id !== contactId)}
       />
-      {contact && <DeleteContactButton contact={contact} onDeleted={() => setIsDeleted(true)} />}
     </FormScreen>
   );
 }

@@ -6,17 +6,24 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { formatClockTime, type Timestamp } from '../../domain/time';
+import { formatDate } from '../../i18n/formatDate';
+import { joinDetails } from '../../i18n/formatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { IncidentDetails } from './IncidentDetails';
 import { ShareReportButton } from './ShareReportButton';
 import { useIncidentDeletion } from './useIncidentDeletion';
 import { useIncidentRecord } from './useIncidentRecord';
 
+function formatDateAndTime(timestamp: Timestamp, language: string): string {
+  return joinDetails(formatDate(timestamp, 'weekdayAndYear', language), formatClockTime(timestamp));
+}
+
 export function IncidentDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'IncidentDetail'>): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { incidentId } = route.params;
   const { incident, hasFailed, reloadIncident } = useIncidentRecord(incidentId);
   const deletion = useIncidentDeletion(incidentId, () => navigation.goBack());
@@ -25,6 +32,7 @@ export function IncidentDetailScreen({
     <>
       <BackBar
         title={incident ? t(`incidents.types.${incident.type}`) : t('incidents.detailTitle')}
+        subtitle={incident ? formatDateAndTime(incident.appReceivedAt, i18n.language) : undefined}
         trailing={
           incident && (
             <IconButton

@@ -1,24 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { MessageBubble } from '../../components/MessageBubble';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
-import { StatusBadge } from '../../components/StatusBadge';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { IncidentRecord } from '../../domain/incident';
-import { hasPendingMessages, summarizeIncident } from '../../domain/incidentQueries';
+import { hasPendingMessages } from '../../domain/incidentQueries';
 import type { CheckId } from '../../domain/readinessCheck';
-import { formatClockTime } from '../../domain/time';
-import { formatDate } from '../../i18n/formatDate';
-import { joinDetails } from '../../i18n/formatters';
-import { SPACING } from '../../theme/metrics';
 import { RetractionButton } from '../alert/RetractionButton';
-import { describeOutcome } from './describeOutcome';
 import { IncidentLocationCard } from './IncidentLocationCard';
 import { Timeline } from './Timeline';
 
@@ -44,17 +36,12 @@ function FailedChecks({ checkIds }: { checkIds: CheckId[] }): ReactElement | nul
 }
 
 export function IncidentDetails({ incident }: { incident: IncidentRecord }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { alerts } = useRuntime();
-  const { id, type, appReceivedAt, messageText, testResult } = incident;
-  const date = formatDate(appReceivedAt, 'weekdayAndYear', i18n.language);
+  const { id, type, messageText, testResult } = incident;
 
   return (
     <>
-      <View style={styles.summary}>
-        <AppText color="textSubtle">{joinDetails(date, formatClockTime(appReceivedAt))}</AppText>
-        <StatusBadge {...describeOutcome(t, summarizeIncident(incident))} />
-      </View>
       {hasPendingMessages(incident) && (
         <Banner
           tone="warning"
@@ -80,14 +67,3 @@ export function IncidentDetails({ incident }: { incident: IncidentRecord }): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.xs,
-  },
-});

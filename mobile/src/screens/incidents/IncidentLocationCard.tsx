@@ -2,21 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import type { Incident } from '../../domain/incident';
-import { getCompassPoint } from '../../domain/location';
+import { StatusBadge } from '../../components/StatusBadge';
+import type { IncidentRecord } from '../../domain/incident';
+import { summarizeIncident } from '../../domain/incidentQueries';
 import { formatPosition } from '../../i18n/formatters';
 import { SPACING } from '../../theme/metrics';
-import { describeLocation, getIncidentPosition } from './describeLocation';
+import { describeHeading, describeLocation, getIncidentPosition } from './describeLocation';
+import { describeOutcome } from './describeOutcome';
 import { MapThumbnail } from './MapThumbnail';
 
-export function IncidentLocationCard({ incident }: { incident: Incident }): ReactElement {
+export function IncidentLocationCard({ incident }: { incident: IncidentRecord }): ReactElement {
   const { t } = useTranslation();
-  const { address, headingDeg, locationQuality } = incident;
   const position = getIncidentPosition(incident);
+  const outcomeBadge = <StatusBadge {...describeOutcome(t, summarizeIncident(incident))} />;
 
   if (position === null) {
     return (
@@ -26,37 +28,43 @@ export function IncidentLocationCard({ incident }: { incident: Incident }): Reac
           tone="neutral"
           title={t('incidents.location.none')}
           subtitle={t('incidents.location.noneBody')}
+          trailing={outcomeBadge}
         />
       </RowGroup>
     );
   }
 
   return (
-    <Card style={styles.card}>
-      <MapThumbnail position={position} />
-      <View style={styles.caption}>
-        <AppText variant="rowTitle" selectable>
-          {address === null ? t('incidents.location.noAddress') : describeLocation(t, incident)}
-        </AppText>
-        <AppText variant="caption" color="textSubtle" selectable>
-          {formatPosition(t, position)}
-        </AppText>
-        {headingDeg !== null && (
-          <AppText variant="caption" color="textSubtle">
-            {t(`incidents.location.headings.${getCompassPoint(headingDeg)}`)}
-          </AppText>
-        )}
-        {locationQuality === 'approx' && (
-          <AppText variant="caption" color="warning">
-            {t('incidents.location.approximateBody')}
-          </AppText>
-        )}
-      </View>
-    </Card>
+    <>
+      <Card style={styles.card}>
+        <MapThumbnail position={position} />
+        <View style={styles.caption}>
+          <Row
+            title={
+              incident.address === null
+                ? t('incidents.location.noAddress')
+                : describeLocation(t, incident)
+            }
+            subtitle={[formatPosition(t, position), describeHeading(t, incident)]
+              .filter(Boolean)
+              .join('\n')}
+            trailing={outcomeBadge}
+          />
+        </View>
+      </Card>
+      {incident.locationQuality === 'approx' && (
+        <Banner
+          tone="warning"
+          icon="crosshair"
+          title={t('incidents.location.approximate')}
+          message={t('incidents.location.approximateBody')}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  caption: { gap: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  caption: { paddingHorizontal: SPACING.lg },
 });

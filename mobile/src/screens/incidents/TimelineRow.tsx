@@ -1,12 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
-import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { CORNER_RADIUS, SPACING } from '../../theme/metrics';
 import { TONES } from '../../theme/palettes';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import type { EntryDescription } from './describeTimelineEntry';
@@ -16,41 +13,7 @@ const MARKER_SIZE = 18;
 interface TimelineRowProps extends EntryDescription {
   offsetLabel: string;
   offsetWidth: number;
-  rawErrors: string[];
   isLast: boolean;
-}
-
-function RawErrors({
-  title,
-  rawErrors,
-}: Pick<TimelineRowProps, 'title' | 'rawErrors'>): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
-  return (
-    <>
-      <Touchable
-        aria-label={`${t('common.details')}: ${title}`}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.toggle}
-      >
-        <AppText variant="label" color="brand">
-          {t('common.details')}
-        </AppText>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="brand" />
-      </Touchable>
-      {isExpanded && (
-        <View style={[styles.errors, { backgroundColor: colors.surfaceMuted }]}>
-          {rawErrors.map((line) => (
-            <AppText key={line} variant="caption" selectable>
-              {line}
-            </AppText>
-          ))}
-        </View>
-      )}
-    </>
-  );
 }
 
 export function TimelineRow({
@@ -59,7 +22,6 @@ export function TimelineRow({
   tone,
   offsetLabel,
   offsetWidth,
-  rawErrors,
   isLast,
 }: TimelineRowProps): ReactElement {
   const { colors } = useTheme();
@@ -93,7 +55,6 @@ export function TimelineRow({
             {caption}
           </AppText>
         )}
-        {rawErrors.length > 0 && <RawErrors title={title} rawErrors={rawErrors} />}
       </View>
     </View>
   );
@@ -114,18 +75,4 @@ const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, marginVertical: 2, borderRadius: CORNER_RADIUS.full },
   text: { flex: 1 },
   spacedText: { paddingBottom: SPACING.lg },
-  // The negative margins keep a full touch target from loosening the rows.
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    minHeight: MIN_TOUCH_TARGET,
-    marginVertical: -SPACING.md,
-  },
-  errors: {
-    gap: SPACING.xs,
-    marginTop: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: CORNER_RADIUS.field,
-  },
 });

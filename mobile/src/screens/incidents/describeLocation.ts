@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Incident } from '../../domain/incident';
-import type { Coordinates } from '../../domain/location';
+import { getCompassPoint, type Coordinates } from '../../domain/location';
 import { formatCoordinates } from '../../i18n/formatters';
 
 export type IncidentPosition = Coordinates & Pick<Incident, 'accuracyM'>;
@@ -16,6 +16,11 @@ export function describeLocation(t: TFunction, incident: Incident): string {
   if (position === null) return t('incidents.location.none');
   const location = incident.address ?? formatCoordinates(position);
   return incident.locationQuality === 'approx'
-    ? t('incidents.location.near', { location })
+    ? t('alert.location.near', { place: location })
     : location;
+}
+
+export function describeHeading(t: TFunction, { headingDeg }: Incident): string | null {
+  if (headingDeg === null) return null;
+  return t('call.heading', { direction: t(`call.compass.${getCompassPoint(headingDeg)}`) });
 }

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { CallResult, Milestone, TextResult, TimelineEntry } from '../../domain/buildTimeline';
-import type { Delivery } from '../../domain/delivery';
 import type { IncidentType } from '../../domain/incident';
 import { formatClockTime, HOUR_MS } from '../../domain/time';
 import {
@@ -11,9 +10,6 @@ import {
   joinDetails,
 } from '../../i18n/formatters';
 import type { Tone } from '../../theme/palettes';
-
-/** Raw errors can differ at every attempt, so only the newest ones are listed. */
-const MAX_ERROR_LINE_COUNT = 6;
 
 const ENTRY_TONES: Record<Milestone | TextResult | CallResult, Tone> = {
   started: 'critical',
@@ -44,7 +40,7 @@ function describeAttempts(t: TFunction, { attempts, recipients }: TimelineEntry)
   const reasons = new Set(attempts.flatMap(({ failureReason }) => failureReason ?? []));
   const wasRepeated = attempts.length > recipients.length;
   return joinDetails(
-    ...[...reasons].map((reason) => t(`incidents.timeline.reasons.${reason}`)),
+    ...[...reasons].map((reason) => t(`alert.failure.${reason}`)),
     wasRepeated &&
       t('incidents.timeline.attempts', {
         total: attempts.length,
@@ -99,19 +95,6 @@ export function describeTimelineEntry(
         : describeAttempts(t, entry),
     tone,
   };
-}
-
-/** One line for each distinct raw error, with its number of occurrences. */
-export function listRawErrors(t: TFunction, attempts: readonly Delivery[]): string[] {
-  const countByLine = new Map<string, number>();
-  for (const { channel, error } of attempts) {
-    if (error === null) continue;
-    const line = `${t(`incidents.timeline.channels.${channel}`)}: ${error}`;
-    countByLine.set(line, (countByLine.get(line) ?? 0) + 1);
-  }
-  return [...countByLine]
-    .slice(-MAX_ERROR_LINE_COUNT)
-    .map(([line, count]) => (count > 1 ? `${line} (×${count})` : line));
 }
 
 /** Formats `m:ss`, or `h:mm:ss` from one hour on. */

@@ -3,12 +3,11 @@ import type { i18n, TFunction } from 'i18next';
 import { buildTimeline, type TimelineEntry } from '../../domain/buildTimeline';
 import type { IncidentRecord } from '../../domain/incident';
 import { summarizeIncident } from '../../domain/incidentQueries';
-import { getCompassPoint } from '../../domain/location';
 import type { Profile } from '../../domain/profile';
 import { formatClockTime, type Timestamp } from '../../domain/time';
 import { formatDate } from '../../i18n/formatDate';
 import { formatPosition, joinDetails } from '../../i18n/formatters';
-import { getIncidentPosition } from './describeLocation';
+import { describeHeading, getIncidentPosition } from './describeLocation';
 import { describeOutcome } from './describeOutcome';
 import { describeTimelineEntry, describeTimelineLimits } from './describeTimelineEntry';
 
@@ -55,13 +54,13 @@ function formatDriver(t: TFunction, { driverName, vehicleDesc, plate }: ReportPr
 }
 
 function formatLocation(t: TFunction, incident: IncidentRecord): string {
-  const { address, headingDeg, locationQuality } = incident;
+  const { address, locationQuality } = incident;
   const position = getIncidentPosition(incident);
   if (position === null) return t('incidents.location.none');
   return joinLines(
     address && t('incidents.report.address', { address }),
     t('incidents.report.coordinates', { position: formatPosition(t, position) }),
-    headingDeg !== null && t(`incidents.location.headings.${getCompassPoint(headingDeg)}`),
+    describeHeading(t, incident),
     locationQuality === 'approx' && t('incidents.location.approximateBody'),
   );
 }

@@ -36,7 +36,7 @@ export function EmergencyTextingNote({ form }: { form: ProfileForm }): ReactElem
   return (
     <Banner
       tone="warning"
-      title={t(`profile.texting.titles.${textStatus}`, { number: formatPhoneNumber(smsNumber) })}
+      title={t(`alert.emergencyText.${textStatus}`, { number: formatPhoneNumber(smsNumber) })}
       message={sentences.filter(Boolean).join(' ')}
     />
   );

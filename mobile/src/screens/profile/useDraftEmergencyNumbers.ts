@@ -25,8 +25,10 @@ export function useDraftEmergencyNumbers({ control }: ProfileForm): EmergencyNum
   const emergencySmsNumber = shape.emergencySmsNumber
     .catch(profile.emergencySmsNumber)
     .parse(smsInput);
-  const emergencyRegion =
-    emergencyNumber === profile.emergencyNumber ? profile.emergencyRegion : currentRegion;
+  const isUnchanged =
+    emergencyNumber === profile.emergencyNumber &&
+    emergencySmsNumber === profile.emergencySmsNumber;
+  const emergencyRegion = isUnchanged ? profile.emergencyRegion : currentRegion;
   return resolveEmergencyNumbers(
     { ...profile, emergencyNumber, emergencySmsNumber, emergencyRegion },
     regionInfo,

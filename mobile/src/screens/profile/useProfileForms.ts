@@ -22,20 +22,11 @@ export function useProfileForm(fieldMask: FieldMask, onSaved: () => void): Profi
   const profile = useAppState(selectProfile);
   const region = useAppState(({ regionInfo }) => getCurrentRegion(regionInfo));
 
-  const saveChanges = (changes: ProfileChanges): Promise<void> => {
-    const { emergencyNumber, ...otherChanges } = changes;
-    // Saving `emergencyNumber` records the current country. Abroad, an unchanged home number
-    // would then replace the local one.
-    return settings.saveProfile(
-      emergencyNumber === profile.emergencyNumber ? otherChanges : changes,
-    );
-  };
-
   return useSaveForm<ProfileFormValues, ProfileChanges>({
     operation: 'save profile',
     schema: createProfileFormSchema(region).pick(fieldMask),
     defaultValues: toProfileFormValues(profile),
-    saveOutput: saveChanges,
+    saveOutput: (changes) => settings.saveProfile(changes),
     onSaved,
   });
 }

@@ -6,7 +6,6 @@ import { Row } from '../../components/Row';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { hasPendingMessages } from '../../domain/incidentQueries';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { RootNavigation } from '../../navigation/types';
 
@@ -15,12 +14,11 @@ export function DeleteDataRow(): ReactElement {
   const runtime = useRuntime();
   const navigation = useNavigation<RootNavigation>();
   const requestConfirmation = useConfirmation();
+  // A failed erasure replaces the navigator with the storage failure screen.
   const deletion = useAsyncAction('delete all data', async () => {
     await runtime.deleteAllData();
     navigation.reset({ routes: [{ name: 'Welcome' }] });
   });
-  const failureMessage = deletion.hasFailed ? t('settings.deletion.failed') : undefined;
-  useAnnouncement(failureMessage);
 
   const confirmDeletion = (): void => {
     const isSending = runtime.incidentStore.getState().incidents.some(hasPendingMessages);
@@ -40,8 +38,7 @@ export function DeleteDataRow(): ReactElement {
       tone="critical"
       title={t('settings.deletion.action')}
       titleColor="critical"
-      subtitle={deletion.isPending ? t('settings.deletion.inProgress') : failureMessage}
-      subtitleColor="critical"
+      subtitle={deletion.isPending ? t('settings.deletion.inProgress') : null}
       hasChevron={false}
       onPress={confirmDeletion}
     />

@@ -13,6 +13,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useAppState } from '../../hooks/useAppState';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../navigation/types';
+import { DeviceCard } from '../home/DeviceCard';
 import { DeviceDetails } from './DeviceDetails';
 
 export function DeviceSettingsScreen({
@@ -43,13 +44,14 @@ export function DeviceSettingsScreen({
         <EmptyState
           icon="bluetooth"
           tone="neutral"
-          title={t('settings.device.none')}
-          message={t('settings.device.noneBody')}
+          title={t('home.device.none')}
+          message={t('home.device.noneHint')}
         >
           <Button label={t('settings.device.pair')} onPress={openPairing} />
         </EmptyState>
       ) : (
         <>
+          <DeviceCard />
           <DeviceDetails device={device} />
           <RowGroup>
             <Row

@@ -66,8 +66,8 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <Row
           leading={<DeviceIllustration size={40} isActive={deviceName !== null} />}
-          title={deviceName ?? t('settings.device.none')}
-          subtitle={t(deviceName === null ? 'settings.device.noneBody' : 'settings.device.rowBody')}
+          title={deviceName ?? t('home.device.none')}
+          subtitle={t(deviceName === null ? 'home.device.noneHint' : 'settings.device.rowBody')}
           onPress={() => navigation.navigate(deviceName === null ? 'Pairing' : 'DeviceSettings')}
         />
       </RowGroup>

@@ -1,10 +1,7 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { useConfirmation } from '../../context/ConfirmationContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getDesignatedContacts, selectSosContact, type Contact } from '../../domain/contact';
@@ -21,49 +18,31 @@ function describeDeletion(t: TFunction, contact: Contact, contacts: Contact[]): 
   return `${consequence} ${t('contacts.deletion.nextSosContact', { name: nextSosContact.name })}`;
 }
 
-interface DeleteContactButtonProps {
-  contact: Contact;
-  onDeleted: () => void;
+interface ContactDeletion {
+  confirmDeletion: (contact: Contact) => void;
+  isDeleted: boolean;
+  hasFailed: boolean;
 }
 
-export function DeleteContactButton({
-  contact,
-  onDeleted,
-}: DeleteContactButtonProps): ReactElement {
+export function useContactDeletion(): ContactDeletion {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const requestConfirmation = useConfirmation();
-  const deletion = useAsyncAction('delete contact', async () => {
-    await runtime.contacts.deleteContact(contact.id);
-    onDeleted();
+  const [isDeleted, setIsDeleted] = useState(false);
+  const deletion = useAsyncAction('delete contact', async (contactId: string) => {
+    await runtime.contacts.deleteContact(contactId);
+    setIsDeleted(true);
   });
 
-  const confirmDeletion = (): void => {
-    Keyboard.dismiss();
+  const confirmDeletion = (contact: Contact): void => {
     requestConfirmation({
       icon: 'trash-2',
       title: t('contacts.deletion.title', { name: contact.name }),
       message: describeDeletion(t, contact, runtime.appStore.getState().contacts),
       confirmLabel: t('common.delete'),
-      onConfirm: deletion.run,
+      onConfirm: () => deletion.run(contact.id),
     });
   };
 
-  return (
-    <>
-      {deletion.hasFailed && (
-        <ErrorBanner
-          title={t('contacts.deletion.failed.title')}
-          message={t('contacts.deletion.failed.body')}
-        />
-      )}
-      <Button
-        label={t('contacts.deletion.action')}
-        icon="trash-2"
-        variant="destructive"
-        isBusy={deletion.isPending}
-        onPress={confirmDeletion}
-      />
-    </>
-  );
+  return { confirmDeletion, isDeleted, hasFailed: deletion.hasFailed };
 }

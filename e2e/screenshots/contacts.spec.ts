@@ -1,0 +1,150 @@
+import { buildContactDraft, SAMPLE_CONTACTS } from '../../mobile/test/builders';
+import { captureState, test } from '../support/captureState';
+
+const INSURER = buildContactDraft({
+  name: 'Roadside assistance',
+  phoneE164: '+18005550199',
+  role: 'insurer',
+});
+const FULL_LIST = [
+  buildContactDraft({
+    name: 'María de los Ángeles Fernández-Villaverde y Santamaría',
+    phoneE164: '+34612345678',
+    callOnSos: true,
+  }),
+  ...['Jon Okafor', 'Priya Nair', 'Wolfeschlegelsteinhausenbergerdorff', 'Al'].map((name, index) =>
+    buildContactDraft({ name, phoneE164: `+1202555011${index}` }),
+  ),
+  INSURER,
+];
+
+const openContacts = (app) => app.openTab('Contacts');
+
+async function openForm(app, buttonName = 'Add a contact') {
+  await openContacts(app);
+  await app.pressButton(buttonName);
+}
+
+async function submitPhone(app, phone) {
+  await openForm(app);
+  await app.screen.getByLabel('Phone number').fill(phone);
+  await app.pressButton('Save');
+}
+
+async function pickContact(app, pickerSettings) {
+  await app.evaluate(
+    ({ phone }, settings) => void Object.assign(phone.contactPicker, settings),
+    pickerSettings,
+  );
+  await openForm(app);
+  await app.pressButton('Choose from my contacts');
+}
+
+test(
+  'empty',
+  captureState({
+    driver: { contacts: [] },
+    arrange: openContacts,
+    expectedText: 'Add at least one contact',
+  }),
+);
+
+test(
+  'list',
+  captureState({
+    driver: { contacts: [...SAMPLE_CONTACTS, INSURER] },
+    arrange: async (app) => {
+      await openContacts(app);
+      await app.pressButton('Text Maya Reyes');
+    },
+    expectedText: 'Let Jon know',
+  }),
+);
+
+test(
+  'insurer only',
+  captureState({
+    driver: { contacts: [INSURER] },
+    arrange: openContacts,
+    expectedText: 'an SOS press calls Roadside assistance',
+  }),
+);
+
+test(
+  'full',
+  captureState({
+    driver: { contacts: FULL_LIST },
+    arrange: openContacts,
+    expectedText: 'Your list is full',
+  }),
+);
+
+test('form', captureState({ arrange: openForm, expectedText: 'New contact' }));
+
+test(
+  'edit',
+  captureState({
+    driver: { contacts: FULL_LIST },
+    arrange: (app) => openForm(app, 'Roadside assistance'),
+    expectedText: 'Edit insurer',
+  }),
+);
+
+test(
+  'fields missing',
+  captureState({ arrange: (app) => submitPhone(app, ''), expectedText: 'Enter a phone number' }),
+);
+
+test(
+  'invalid number',
+  captureState({
+    arrange: (app) => submitPhone(app, '12345'),
+    expectedText: 'Enter a full phone number',
+  }),
+);
+
+test(
+  'duplicate number',
+  captureState({
+    arrange: (app) => submitPhone(app, '(202) 555-0143'),
+    expectedText: 'You already have a contact with this number',
+  }),
+);
+
+test(
+  'picked several numbers',
+  captureState({
+    arrange: (app) =>
+      pickContact(app, {
+        pickedContact: { name: 'Priya Nair', phoneNumbers: ['(202) 555-0112', '+44 7400 123456'] },
+      }),
+    expectedText: 'Which number should we use?',
+  }),
+);
+
+test(
+  'picked no number',
+  captureState({
+    arrange: (app) => pickContact(app, { pickedContact: { name: 'Priya Nair', phoneNumbers: [] } }),
+    expectedText: 'That contact has no phone number',
+  }),
+);
+
+test(
+  'picker denied',
+  captureState({
+    arrange: (app) => pickContact(app, { isPermitted: false }),
+    expectedText: 'We can’t open your contacts',
+  }),
+);
+
+test(
+  'delete confirmation',
+  captureState({
+    arrange: async (app) => {
+      await openForm(app, '+1 202 555 0143');
+      await app.pressButton('Delete contact');
+    },
+    expectedText: 'Delete Maya Reyes?',
+  }),
+);
