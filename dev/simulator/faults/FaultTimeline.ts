@@ -9,6 +9,8 @@ export const RESPONSE_DELAY_MS = 200;
 
 /** How soon the app must repeat a failed read or write. */
 const STORAGE_RETRY_DELAY_MS = 1000;
+/** The app gets no event for a jump of the clock, and must record it within this time. */
+const CHECKPOINT_INTERVAL_MS = 10_000;
 const WHOLE_RUN: Interval = { startMs: 0, endMs: Infinity };
 
 /** When each part of the phone was failing, according to the scenario alone. */
@@ -56,14 +58,26 @@ export class FaultTimeline {
     return channel === 'native_sms' ? this.listNativeOutages(to) : this.listGatewayOutages(to);
   }
 
-  /** A new process cannot distinguish downtime from a forward jump of the wall clock. */
-  getApparentAgeMs(startMs: number, endMs: number): number {
-    const isInDowntime = (atMs: number): boolean =>
-      this.listDowntimes().some((downtime) => atMs >= downtime.startMs && atMs <= downtime.endMs);
+  /** The clock's jumps in a period that a new process cannot distinguish from time passing. */
+  listUnrecordedJumpsMs(startMs: number, endMs: number): number[] {
+    const isUnrecorded = (atMs: number): boolean => {
+      const recordedAtMs = Math.min(endMs, this.getStorageAccessMs(atMs + CHECKPOINT_INTERVAL_MS));
+      return this.listDowntimes().some(
+        (downtime) => downtime.endMs >= Math.max(atMs, startMs) && downtime.startMs <= recordedAtMs,
+      );
+    };
     return this.scenario.events
       .filter((event) => event.type === 'change_clock')
-      .filter(({ atMs }) => atMs >= startMs && atMs <= endMs && isInDowntime(atMs))
-      .reduce((ageMs, { offsetMs }) => ageMs + Math.max(0, offsetMs), endMs - startMs);
+      .filter(({ atMs }) => atMs <= endMs && isUnrecorded(atMs))
+      .map(({ offsetMs }) => offsetMs);
+  }
+
+  /** The longest that a period can appear to the app. */
+  getApparentAgeMs(startMs: number, endMs: number): number {
+    return this.listUnrecordedJumpsMs(startMs, endMs).reduce(
+      (ageMs, jumpMs) => ageMs + Math.max(0, jumpMs),
+      endMs - startMs,
+    );
   }
 
   mayHaveExpired(receivedAtMs: number, atMs: number): boolean {

@@ -4,15 +4,14 @@ import { JON_NUMBER, MAYA_NUMBER, SAMPLE_DRIVER } from '../../../mobile/test/bui
 import type { ScenarioFile } from '../scenario';
 import {
   createPacketArbitrary,
-  delayMsArbitrary,
   eventGroupArbitrary,
-  faultArbitrary,
   initialLocationArbitrary,
-  type EventGroup,
-} from './generateEvents';
+} from './eventArbitraries';
+import { concatenateGroups, delayMsArbitrary } from './eventGroup';
+import { phoneFaultArbitrary } from './faultArbitraries';
 
-/** Long enough for the SMS limit to clear and the slowest retry to follow. */
-const SETTLING_TIME_MS = 130_000;
+/** Long enough for a countdown, one window of the SMS limit and a retry. */
+const SETTLING_TIME_MS = 95_000;
 
 const CONTACTS = [
   { name: 'Maya Reyes', phone: MAYA_NUMBER, callOnSos: true },
@@ -41,19 +40,11 @@ const scheduleArbitrary = record({
   ),
   contacts: constantFrom(0, 1, 2, 2, 6, 6).map((count) => CONTACTS.slice(0, count)),
   initialLocation: initialLocationArbitrary,
-  initialFaults: array(faultArbitrary, { maxLength: 3 }),
+  initialFaults: array(phoneFaultArbitrary, { maxLength: 4 }),
   earlierGroups: array(tuple(delayMsArbitrary, eventGroupArbitrary), { maxLength: 1 }),
   crashGroup: tuple(constantFrom(0, 1000), createPacketArbitrary('crash')),
   laterGroups: array(tuple(delayMsArbitrary, eventGroupArbitrary), { maxLength: 10 }),
 });
-
-function concatenateGroups(groups: [delayMs: number, group: EventGroup][]): EventGroup {
-  let startMs = 0;
-  return groups.flatMap(([delayMs, group]) => {
-    startMs += delayMs;
-    return group.map((event) => ({ ...event, atMs: startMs + event.atMs }));
-  });
-}
 
 /** Returns a scenario with at least one crash packet. Equal seeds give equal scenarios. */
 export function generateSchedule(seed: number): ScenarioFile {

@@ -13,12 +13,13 @@ const NATIVE_RESULT_TIMEOUT_MS = 5000;
 const FIRST_NATIVE_REPEAT_DELAY_MS = 30_000;
 
 function listRepeatedCountdowns({ timeline }: InvariantInput, alert: ExpectedAlert): Interval[] {
+  // A clock that was set back during the gap hides the gap's length.
+  const mayBeLongGap = ({ startMs, endMs }: Interval): boolean =>
+    timeline.getApparentAgeMs(startMs, endMs) > LONG_GAP_MS ||
+    timeline.listUnrecordedJumpsMs(startMs, endMs).some((jumpMs) => jumpMs < 0);
   return timeline
     .listDowntimes()
-    .filter(
-      ({ startMs, endMs }) =>
-        startMs >= alert.receivedAtMs && timeline.getApparentAgeMs(startMs, endMs) > LONG_GAP_MS,
-    )
+    .filter((downtime) => downtime.startMs >= alert.receivedAtMs && mayBeLongGap(downtime))
     .map(({ endMs }) => ({ startMs: endMs, endMs: endMs + MAX_COUNTDOWN_MS }));
 }
 

@@ -1,0 +1,66 @@
+import { buildPacket, MAYA_NUMBER, SAMPLE_DRIVER } from '../../../mobile/test/builders';
+import { formatHex } from '../../../mobile/test/fakes/encodePacket';
+import { checkSchedule } from './checkSchedule';
+
+const CRASH = { type: 'receive_packet', hex: formatHex(buildPacket({ uptimeMs: 601_000 })) };
+
+function checkEvents(events, overrides) {
+  return checkSchedule({
+    profile: SAMPLE_DRIVER,
+    contacts: [{ name: 'Maya Reyes', phone: MAYA_NUMBER }],
+    durationMs: events.at(-1).atMs + 95_000,
+    events,
+    ...overrides,
+  });
+}
+
+test('resumes a countdown on time when storage returns after a clock change and an emergency call', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 2000, type: 'change_clock', offsetMs: -3_600_000 },
+    { atMs: 14_000, type: 'kill_process' },
+    { atMs: 15_000, type: 'set_storage_available', available: false },
+    { atMs: 15_000, type: 'start_process' },
+    { atMs: 16_000, type: 'call_emergency' },
+    { atMs: 17_000, type: 'set_storage_available', available: true },
+  ]);
+
+  expect(violations).toEqual([]);
+});
+
+test('a cancel hold that began on a test does not cancel a crash that loads during it', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 3000, type: 'kill_process' },
+    { atMs: 4000, type: 'set_storage_available', available: false },
+    { atMs: 5000, type: 'start_process' },
+    { atMs: 6000, type: 'start_test_alert' },
+    { atMs: 7000, type: 'hold_cancel' },
+    { atMs: 7500, type: 'set_storage_available', available: true },
+  ]);
+
+  expect(violations).toEqual([]);
+});
+
+test('ignores the repeat of a cancelled crash after a clock change and a restart', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 3000, type: 'hold_cancel' },
+    { atMs: 10_000, type: 'change_clock', offsetMs: 90_000_000 },
+    { atMs: 25_000, type: 'kill_process' },
+    { atMs: 26_000, type: 'start_process' },
+    { atMs: 30_000, ...CRASH },
+  ]);
+
+  expect(violations).toEqual([]);
+});
+
+test('does not repeat the countdown after a gap of just under 5 minutes', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 9000, type: 'kill_process' },
+    { atMs: 302_000, type: 'start_process' },
+  ]);
+
+  expect(violations).toEqual([]);
+});
