@@ -12,6 +12,7 @@ import { onboarding } from './onboarding';
 import { pairing } from './pairing';
 import { profile } from './profile';
 import { settings } from './settings';
+import { system } from './system';
 import { validation } from './validation';
 
 export const es = {
@@ -29,5 +30,6 @@ export const es = {
   pairing,
   profile,
   settings,
+  system,
   validation,
 };
