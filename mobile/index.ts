@@ -1,0 +1,4 @@
+import { createPhoneAdapters } from './src/adapters/createPhoneAdapters';
+import { startApp } from './startApp';
+
+startApp(createPhoneAdapters());
