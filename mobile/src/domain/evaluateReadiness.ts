@@ -94,11 +94,15 @@ function canTextContact({ recipients }: ReadinessInput): boolean {
   return recipients.some(({ role, route }) => role === 'contact' && route !== null);
 }
 
+/** Android reports the radio as `on` even when the app has no Bluetooth permission. */
+function isBluetoothUnavailable({ bluetoothState, phoneStatus }: ReadinessInput): boolean {
+  if (phoneStatus !== null && phoneStatus.permissions.bluetooth !== 'granted') return true;
+  return bluetoothState !== 'on' && bluetoothState !== 'unknown';
+}
+
 function getProtectionStatus(input: ReadinessInput): ProtectionStatus {
   if (input.device === null) return 'no_device';
-  if (input.bluetoothState !== 'on' && input.bluetoothState !== 'unknown') {
-    return 'bluetooth_unavailable';
-  }
+  if (isBluetoothUnavailable(input)) return 'bluetooth_unavailable';
   if (!input.recipients.some(({ role }) => role === 'contact')) return 'no_contacts';
   if (input.phoneStatus === null) return 'checking';
   if (!isDeviceReporting(input)) return 'out_of_range';

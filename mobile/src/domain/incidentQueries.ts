@@ -52,11 +52,29 @@ export function summarizeIncident(record: IncidentRecord): IncidentSummary {
   };
 }
 
-/** The incident whose screen is in front: a countdown, else the newest that is not dismissed. */
+function isSosDuringCountdown(sos: IncidentRecord, crash: IncidentRecord): boolean {
+  const dispatchedAt = crash.messages[0]?.createdAt ?? 0;
+  return (
+    sos.type === 'sos' &&
+    crash.type === 'crash' &&
+    sos.appReceivedAt >= crash.appReceivedAt &&
+    sos.appReceivedAt < dispatchedAt
+  );
+}
+
+/**
+ * The incident whose screen is in front: a countdown, else the newest that is not dismissed. An
+ * SOS that was pressed during a countdown also stays behind that crash's delivery status.
+ */
 export function selectPresentedIncident(
   incidents: readonly IncidentRecord[],
 ): IncidentRecord | null {
+  const candidates = incidents.filter(({ isDismissed }) => !isDismissed);
   return (
-    incidents.find(isInCountdown) ?? incidents.findLast(({ isDismissed }) => !isDismissed) ?? null
+    incidents.find(isInCountdown) ??
+    candidates.findLast(
+      (incident) => !candidates.some((other) => isSosDuringCountdown(incident, other)),
+    ) ??
+    null
   );
 }

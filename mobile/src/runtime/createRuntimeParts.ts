@@ -79,7 +79,7 @@ export function createRuntimeParts(context: RuntimeContext): RuntimeParts {
   new RecentFixTracker(context);
   persistDeviceStatus(context);
 
-  const resumer = new IncidentResumer(context, countdown, stopper);
+  const resumer = new IncidentResumer(context, countdown, stopper, testAlert);
   const loader = new StorageLoader(context, token, serverEraser, (stored) => {
     writer.markSaved(stored.incidents);
     announcer.markAnnounced(stored.incidents);

@@ -4,6 +4,7 @@ import type { Incident, IncidentRecord, IncidentSummary } from '../domain/incide
 import { INITIAL_MESSAGE_KINDS } from '../domain/outgoingMessage';
 import type { Timestamp } from '../domain/time';
 import { INSERTION_ORDER, type Database } from './database';
+import { prepareUpsert, type Upsert } from './prepareUpsert';
 import { deliveries, incidents, messages } from './schema';
 
 /** Rows are immutable and lists only grow, so a changed row differs in identity at its index. */
@@ -12,30 +13,21 @@ function listChangedRows<Row>(rows: readonly Row[], savedRows: readonly Row[] = 
 }
 
 export class IncidentRepository {
-  constructor(private readonly database: Database) {}
+  private readonly upsertIncident: Upsert<typeof incidents>;
+  private readonly upsertMessage: Upsert<typeof messages>;
+  private readonly upsertDelivery: Upsert<typeof deliveries>;
+
+  constructor(private readonly database: Database) {
+    this.upsertIncident = prepareUpsert(database, incidents, incidents.id);
+    this.upsertMessage = prepareUpsert(database, messages, messages.id);
+    this.upsertDelivery = prepareUpsert(database, deliveries, deliveries.id);
+  }
 
   /** Writes the incident, and those of its rows that differ from `savedRecord`. */
   saveIncident(record: IncidentRecord, savedRecord?: IncidentRecord): void {
-    const { messages: messageRows, deliveries: deliveryRows, ...incident } = record;
-    this.database
-      .insert(incidents)
-      .values(incident)
-      .onConflictDoUpdate({ target: incidents.id, set: incident })
-      .run();
-    for (const row of listChangedRows(messageRows, savedRecord?.messages)) {
-      this.database
-        .insert(messages)
-        .values(row)
-        .onConflictDoUpdate({ target: messages.id, set: row })
-        .run();
-    }
-    for (const row of listChangedRows(deliveryRows, savedRecord?.deliveries)) {
-      this.database
-        .insert(deliveries)
-        .values(row)
-        .onConflictDoUpdate({ target: deliveries.id, set: row })
-        .run();
-    }
+    this.upsertIncident(record);
+    listChangedRows(record.messages, savedRecord?.messages).forEach(this.upsertMessage);
+    listChangedRows(record.deliveries, savedRecord?.deliveries).forEach(this.upsertDelivery);
   }
 
   getIncident(id: string): IncidentRecord | null {

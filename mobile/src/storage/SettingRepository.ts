@@ -6,6 +6,7 @@ import { gatewayCapabilitiesSchema } from '../domain/gatewayCapabilities';
 import { DEFAULT_PREFERENCES, preferencesSchema } from '../domain/preferences';
 import { INITIALLY_PASSING_CHECK_IDS, type CheckId } from '../domain/readinessCheck';
 import type { Database } from './database';
+import { prepareUpsert, type Upsert } from './prepareUpsert';
 import { settings } from './schema';
 
 const storedSettingsSchema = z.object({
@@ -23,7 +24,11 @@ export type StoredSettings = z.infer<typeof storedSettingsSchema>;
 
 /** Single values, each stored as one JSON row. */
 export class SettingRepository {
-  constructor(private readonly database: Database) {}
+  private readonly upsertSetting: Upsert<typeof settings>;
+
+  constructor(private readonly database: Database) {
+    this.upsertSetting = prepareUpsert(database, settings, settings.key);
+  }
 
   readSettings(): StoredSettings {
     const rows = this.database.select().from(settings).all();
@@ -33,12 +38,6 @@ export class SettingRepository {
   }
 
   saveSettings(changes: Partial<StoredSettings>): void {
-    for (const [key, value] of Object.entries(changes)) {
-      this.database
-        .insert(settings)
-        .values({ key, value })
-        .onConflictDoUpdate({ target: settings.key, set: { value } })
-        .run();
-    }
+    for (const [key, value] of Object.entries(changes)) this.upsertSetting({ key, value });
   }
 }

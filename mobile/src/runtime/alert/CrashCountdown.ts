@@ -82,6 +82,11 @@ export class CrashCountdown {
     this.sendHold.releaseHold();
   }
 
+  abortHolds(): void {
+    this.cancelHold.abortHold();
+    this.sendHold.abortHold();
+  }
+
   cancelAlert(): void {
     this.abortHolds();
     for (const incident of this.listCountdowns()) {
@@ -134,10 +139,5 @@ export class CrashCountdown {
 
   private listCountdowns(): IncidentRecord[] {
     return this.context.incidents.listIncidents().filter(isInCountdown);
-  }
-
-  private abortHolds(): void {
-    this.cancelHold.abortHold();
-    this.sendHold.abortHold();
   }
 }

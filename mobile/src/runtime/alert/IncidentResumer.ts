@@ -3,15 +3,18 @@ import { classifyDeviceEvent } from '../../domain/deviceEvent';
 import { INCIDENT_LIFETIME_MS, type IncidentRecord } from '../../domain/incident';
 import { getInitialMessages, isEndedByDriver, isInCountdown } from '../../domain/incidentQueries';
 import { isPending } from '../../domain/outgoingMessage';
+import { shiftTimestamps } from '../../domain/shiftTimestamps';
 import { MINUTE_MS } from '../../domain/time';
+import { CHECKPOINT_INTERVAL_MS } from '../persistence/IncidentWriter';
 import type { RuntimeContext } from '../RuntimeContext';
 import { selectContactRecipients } from '../selectors';
 import type { AlertStopper } from './AlertStopper';
 import type { CrashCountdown } from './CrashCountdown';
 import { enqueueInitialMessages } from './initialMessages';
+import type { TestAlert } from './TestAlert';
 
 /** After a longer gap the driver may be fine, and gets another chance to cancel. */
-const MAX_RESUME_GAP_MS = 5 * MINUTE_MS;
+const MAX_RESUME_GAP_MS = 5 * MINUTE_MS + CHECKPOINT_INTERVAL_MS;
 
 export interface StoredAlerts {
   incidents: IncidentRecord[];
@@ -25,11 +28,18 @@ export class IncidentResumer {
     private readonly context: RuntimeContext,
     private readonly countdown: CrashCountdown,
     private readonly stopper: AlertStopper,
+    private readonly testAlert: TestAlert,
   ) {}
 
-  resumeOpenIncidents(stored: StoredAlerts): void {
+  resumeOpenIncidents(loaded: StoredAlerts): void {
     const { incidents, clock } = this.context;
     const unsaved = incidents.store.getState();
+    // The earlier time base continues, unless an incident of this process already uses the current one.
+    const earlierNow = loaded.checkpoint
+      ? clock.getCheckpointTime(loaded.checkpoint)
+      : clock.getTime();
+    const now = unsaved.incidents.length === 0 ? earlierNow : clock.getTime();
+    const stored = now === earlierNow ? loaded : shiftTimestamps(loaded, now - earlierNow);
     incidents.store.setState({
       incidents: [...stored.incidents, ...unsaved.incidents],
       journal: {
@@ -44,10 +54,9 @@ export class IncidentResumer {
         ],
       },
     });
-    if (stored.checkpoint && unsaved.incidents.length === 0)
-      clock.restoreCheckpoint(stored.checkpoint);
+    clock.setTime(now);
 
-    const gapMs = clock.getTime() - (stored.checkpoint?.savedAt ?? 0);
+    const gapMs = now - (stored.checkpoint?.savedAt ?? 0);
     for (const incident of stored.incidents) this.resumeIncident(incident, gapMs);
     for (const incident of unsaved.incidents) {
       const events = unsaved.journal.handledEvents.filter(
@@ -77,8 +86,9 @@ export class IncidentResumer {
     const needsRepeat =
       incident.type === 'crash' && isUnsent && !isExpired && gapMs > MAX_RESUME_GAP_MS;
     if (needsRepeat) this.countdown.repeatCountdown(incident.id);
-    if (needsRepeat || isInCountdown(incident))
-      incidents.updateIncident(incident.id, { resumedAt: now });
+    if (!needsRepeat && !isInCountdown(incident)) return;
+    this.testAlert.endTest();
+    incidents.updateIncident(incident.id, { resumedAt: now });
   }
 
   /** A repeated packet started `duplicate` before the journal that lists it could be read. */

@@ -31,6 +31,13 @@ function getOutcome(incident: IncidentRecord): Outcome {
   return getInitialMessages(incident).some(isPending) ? 'retrying' : 'failed';
 }
 
+/** When service returns, texts are confirmed one by one; only the end of that is worth announcing. */
+function isOutcomeChanging(incident: IncidentRecord): boolean {
+  return getInitialMessages(incident).some(
+    ({ openAttempt, status }) => status === 'pending' && openAttempt !== null,
+  );
+}
+
 function getNotificationId(incidentId: string): string {
   return `incident-${incidentId}`;
 }
@@ -60,7 +67,9 @@ export class OutcomeAnnouncer {
     }
     for (const incident of incidents.listIncidents()) {
       const outcome = getOutcome(incident);
-      if (outcome === this.announcedOutcomes.get(incident.id)) continue;
+      const announced = this.announcedOutcomes.get(incident.id);
+      if (outcome === announced || (announced === 'retrying' && isOutcomeChanging(incident)))
+        continue;
       this.announcedOutcomes.set(incident.id, outcome);
       this.updateNotification(incident, outcome, now);
       this.speakOutcome(incident, outcome);

@@ -45,6 +45,7 @@ export class TestAlert {
     this.cancelScheduledTest();
     for (const test of incidents.listIncidents().filter(({ type }) => type === 'test')) {
       if (isInCountdown(test)) {
+        this.countdown.abortHolds();
         incidents.updateIncident(test.id, { state: 'cancelled', cancelledAt: clock.getTime() });
       }
       incidents.updateIncident(test.id, { isDismissed: true });

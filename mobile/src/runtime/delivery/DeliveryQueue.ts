@@ -64,7 +64,7 @@ export class DeliveryQueue {
   private processQueue(now: Timestamp): Timestamp[] {
     const entries = listPendingMessages(this.context.incidents.listIncidents());
     if (entries.length === 0) return [];
-    const native = this.native?.isPermitted() ? this.native : null;
+    const native = this.native?.refreshAccess() ? this.native : null;
     entries.sort(native?.isOutOfService ? compareByPriority : compareByPriorityAndDueTime);
     return entries.map((entry) => {
       const nextAttemptAt = this.processEntry(entry, native, now) ?? Infinity;

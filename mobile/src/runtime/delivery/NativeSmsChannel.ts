@@ -13,6 +13,7 @@ import { SmsRateLimiter } from './SmsRateLimiter';
 /** Submits texts to the phone's radio, within Android's SMS limit. */
 export class NativeSmsChannel {
   private readonly rateLimiter: SmsRateLimiter;
+  private simIds: number[] = [];
   /** While the radio reports no service, one retry at this time probes for all pending messages. */
   private nextProbeAt: Timestamp | null = null;
 
@@ -27,8 +28,15 @@ export class NativeSmsChannel {
     return this.nextProbeAt !== null;
   }
 
-  isPermitted(): boolean {
-    return this.sender.isPermitted();
+  /** Rereads the permission and the SIMs, and returns whether a text can be submitted. */
+  refreshAccess(): boolean {
+    try {
+      this.simIds = this.sender.listSimIds();
+      return this.sender.isPermitted();
+    } catch (error) {
+      this.context.adapters.logger.logFailure('read SMS access', error);
+      return false;
+    }
   }
 
   getAvailableAt(entry: QueueEntry, now: Timestamp): Timestamp | null {
@@ -57,7 +65,7 @@ export class NativeSmsChannel {
     });
     if (this.isOutOfService) this.nextProbeAt = attempt.submittedAt + FAILOVER_DELAY_MS;
 
-    const simIds = this.sender.listSimIds();
+    const { simIds } = this;
     const simId = simIds.find((id) => id === message.simId) ?? simIds[0] ?? null;
     const result = await this.sendText(message, attempt, simId);
 

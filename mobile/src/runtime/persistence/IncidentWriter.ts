@@ -5,7 +5,7 @@ import { Reconciler } from '../support/Reconciler';
 import { markHistoryChanged } from './storageAccess';
 
 /** The checkpoint tells the next process, to this precision, how long the app was not running. */
-const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;
+export const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Writes each change of the incident store to SQLite. Its `Reconciler` retries a failed write. */
 export class IncidentWriter {
@@ -45,6 +45,6 @@ export class IncidentWriter {
     for (const { id, phase } of incidents) {
       if (phase === 'archived') this.context.incidents.removeIncident(id);
     }
-    return incidents.some(({ phase }) => phase === 'active') ? [now + CHECKPOINT_INTERVAL_MS] : [];
+    return this.context.incidents.hasRunningDeadlines(now) ? [now + CHECKPOINT_INTERVAL_MS] : [];
   }
 }

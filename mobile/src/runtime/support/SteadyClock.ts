@@ -39,9 +39,12 @@ export class SteadyClock {
     return { savedAt, offsetMs: savedAt - this.clock.getWallTime() };
   }
 
-  /** Continues an earlier process's time base, and never from before its last write. */
-  restoreCheckpoint({ savedAt, offsetMs }: ClockCheckpoint): void {
-    const now = Math.max(savedAt, this.clock.getWallTime() + offsetMs);
+  /** The current time in an earlier process's time base, which is never before its last write. */
+  getCheckpointTime({ savedAt, offsetMs }: ClockCheckpoint): Timestamp {
+    return Math.max(savedAt, this.clock.getWallTime() + offsetMs);
+  }
+
+  setTime(now: Timestamp): void {
     this.originAt = now - this.clock.getElapsedMs();
   }
 

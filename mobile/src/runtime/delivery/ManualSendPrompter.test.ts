@@ -1,0 +1,64 @@
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { CRASH_ALERT, getNotificationTitles, getNumbers } from '../../../test/smsQueries';
+
+async function startIosCrash() {
+  const testRuntime = await createTestRuntime({ platform: 'ios' });
+  testRuntime.phone.device.sendCrash();
+  return testRuntime;
+}
+
+test('opens the composer once for the emergency number, and does not count it as sent', async () => {
+  const { phone, advanceTime, getLatestIncident } = await startIosCrash();
+
+  await advanceTime(120_000);
+
+  expect(phone.composer.history).toMatchObject([
+    { to: '911', text: expect.stringMatching(CRASH_ALERT) },
+  ]);
+  expect(getLatestIncident().messages[0]).toMatchObject({
+    status: 'rejected',
+    composerOpenedAt: expect.any(Number),
+  });
+});
+
+test('opens no composer when the operator has a route for the emergency number', async () => {
+  const { phone, advanceTime } = await startIosCrash();
+  phone.gateway.capabilities.shortNumbers = ['911'];
+
+  await advanceTime(60_000);
+
+  expect(phone.composer.history).toEqual([]);
+});
+
+test('opens a single composer when no recipient has a route', async () => {
+  const { phone, advanceTime } = await startIosCrash();
+  phone.connectivity.setOnline(false);
+
+  await advanceTime(120_000);
+
+  expect(getNumbers(phone.composer.history)).toEqual(['911']);
+});
+
+test('posts a notification that opens the composer from the background', async () => {
+  const { phone, advanceTime } = await startIosCrash();
+  phone.system.setForeground(false);
+  await advanceTime(25_000);
+
+  phone.notifier.tapNotification(
+    phone.notifier.visible.find(({ title }) => title === 'Tap to text 911').id,
+  );
+  await advanceTime(0);
+
+  expect(phone.composer.history).toMatchObject([{ to: '911', atMs: 25_000 }]);
+});
+
+test('does not cover an emergency call with the composer', async () => {
+  const { runtime, phone, advanceTime } = await startIosCrash();
+  await advanceTime(5000);
+
+  runtime.calls.callEmergency();
+  await advanceTime(5000);
+
+  expect(phone.composer.history).toEqual([]);
+  expect(getNotificationTitles(phone)).toContain('Tap to text 911');
+});
