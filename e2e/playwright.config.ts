@@ -39,7 +39,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 900_000 },
     {
       name: 'screenshots',
       testDir: 'screenshots',
