@@ -4,6 +4,7 @@ This file must not import the application: gevent has to patch `ssl` and `thread
 """
 
 import os
+import signal
 from pathlib import Path
 
 host = os.environ.get("HOST") or "127.0.0.1"
@@ -21,3 +22,8 @@ keepalive = 65
 # A request takes about 2 s at most. Idle connections and sockets are closed after this time.
 graceful_timeout = 4
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Leave Ctrl-C to the master, which sends SIGQUIT. Handling both prints a traceback."""
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
