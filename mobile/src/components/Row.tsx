@@ -8,8 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-/** `trailing` moves below the text when it would leave the text less than this width. */
-const MIN_TEXT_WIDTH = 112;
+const DEFAULT_MIN_TEXT_WIDTH = 112;
 
 export interface RowProps {
   title: string;
@@ -21,6 +20,8 @@ export interface RowProps {
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** `trailing` moves below the text rather than leave it less. `auto` is the unwrapped width. */
+  minTextWidth?: number | 'auto';
   /** A control that stays at the end of the row at every text size. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -37,17 +38,19 @@ export function Row({
   tone,
   leading,
   trailing,
+  minTextWidth = DEFAULT_MIN_TEXT_WIDTH,
   accessory,
   onPress,
   hasChevron = onPress !== undefined,
   accessibilityLabel,
 }: RowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = minTextWidth === 'auto' ? minTextWidth : minTextWidth * fontScale;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText variant="rowTitle" color={titleColor}>
             {title}
           </AppText>

@@ -12,6 +12,10 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function joinLines(...lines: (string | null | undefined | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 /** Formats `911, Maya and Jon`. Hermes has no `Intl.ListFormat`. */
 export function formatList(t: TFunction, items: readonly string[]): string {
   const last = items.at(-1) ?? '';

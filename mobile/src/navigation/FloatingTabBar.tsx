@@ -24,7 +24,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const barColors = {
+  const barStyle = {
+    marginBottom: Math.max(insets.bottom, SPACING.md),
     backgroundColor: colors.surface,
     borderColor: colors.outline,
     boxShadow: `0 6px 20px ${colors.shadow}`,
@@ -32,10 +33,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+      style={styles.container}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      <View role="tablist" style={[styles.bar, barColors]}>
+      <View role="tablist" style={[styles.bar, barStyle]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const label = t(`common.tabs.${name}`);

@@ -42,7 +42,7 @@ export const alert = {
   },
   testCancelled: {
     title: 'Test cancelled',
-    message: 'That’s how you stop a real alert too. Nothing was sent.',
+    message: 'It ended before it had a result. Nobody was texted or called.',
   },
 
   location: {
@@ -83,9 +83,10 @@ export const alert = {
     alertSent: 'Sent at {{time}}. Call {{number}} too if you can speak.',
     retractionSending: 'The rest of the alert has been stopped.',
     retractionSent: 'Sent at {{time}}. If {{number}} calls you, answer and tell them too.',
+    sentTo: 'Sent to {{names}}.',
     noSignal: 'Your phone has no signal. We’ll keep trying, even if you close this.',
     retrying: 'We’ll keep trying {{names}}, even if you close this.',
-    needs_manual_send: 'We can’t text {{names}} for you. Tap Text, then send the message we wrote.',
+    needs_manual_send: 'We can’t text {{names}} for you. Tap Text, then press send.',
     composer_opened: 'We can’t see whether your text to {{names}} was sent.',
     stopped: 'We’re no longer trying. Call {{number}} if you need help.',
   },
@@ -126,7 +127,7 @@ export const alert = {
 
   anyNetwork: {
     title: 'A call may still connect',
-    message: 'Emergency calls can use any network in range.',
+    message: 'Emergency calls can use any network.',
   },
   emergencyText: {
     available: 'Texting {{number}} doesn’t work everywhere',
@@ -149,6 +150,8 @@ export const alert = {
     failed_one: 'Test found {{count}} problem',
     failed_other: 'Test found {{count}} problems',
     message: 'This was a test. Nobody was texted or called.',
+    cancelledMessage:
+      'You cancelled it, just as you would a real alert. Nobody was texted or called.',
     fix_one: 'Fix this problem',
     fix_other: 'Fix these problems',
     recipients: 'Who would get it',

@@ -27,8 +27,7 @@ export const call = {
     west: 'west',
     northwest: 'northwest',
   },
-  describeSurroundings:
-    'Tell them the road, which way you were going, and any exit, marker or sign you can see.',
+  describeSurroundings: 'Name the road, your direction, and any exit, marker or sign you can see.',
   fix: { locationServices: 'Turn on location', locationPermission: 'Allow location' },
 
   whoYouAre: 'Tell them who you are',

@@ -24,7 +24,7 @@ export const alert: Translation<typeof english> = {
     seconds_one: 'segundo',
     seconds_other: 'segundos',
     elapsed: '{{elapsed}} desde el choque · límite {{deadline}}',
-    resumed: 'Reanudada tras reiniciar · choque {{age}}',
+    resumed: 'Alerta reanudada · choque {{age}}',
     send: 'Mantén para enviar',
     sendAction: 'Enviar la alerta ahora',
     cancel: 'Cancelar: estoy bien',
@@ -45,7 +45,7 @@ export const alert: Translation<typeof english> = {
   },
   testCancelled: {
     title: 'Prueba cancelada',
-    message: 'Así se cancela también una alerta real. No se envió nada.',
+    message: 'Terminó antes de dar un resultado. No se escribió ni se llamó a nadie.',
   },
 
   location: {
@@ -90,10 +90,10 @@ export const alert: Translation<typeof english> = {
     retractionSending: 'El resto de la alerta se detuvo.',
     retractionSent:
       'Enviado a las {{time}}. Si te llaman del {{number}}, contesta y díselo también.',
+    sentTo: 'Ya avisamos a {{names}}.',
     noSignal: 'Tu teléfono no tiene señal. Seguiremos intentándolo aunque cierres esto.',
     retrying: 'Seguiremos intentando avisar a {{names}} aunque cierres esto.',
-    needs_manual_send:
-      'No podemos escribir a {{names}} por ti. Toca Escribir y envía el mensaje ya preparado.',
+    needs_manual_send: 'No podemos escribir a {{names}} por ti. Toca Escribir y envíalo.',
     composer_opened: 'No podemos saber si tu SMS a {{names}} se envió.',
     stopped: 'Ya no lo intentamos. Llama al {{number}} si necesitas ayuda.',
   },
@@ -134,7 +134,7 @@ export const alert: Translation<typeof english> = {
 
   anyNetwork: {
     title: 'Una llamada aún puede funcionar',
-    message: 'Las llamadas de emergencia pueden usar cualquier red disponible.',
+    message: 'Las llamadas de emergencia pueden usar cualquier red.',
   },
   emergencyText: {
     available: 'Los SMS al {{number}} no funcionan en todas partes',
@@ -157,6 +157,8 @@ export const alert: Translation<typeof english> = {
     failed_one: 'La prueba encontró {{count}} problema',
     failed_other: 'La prueba encontró {{count}} problemas',
     message: 'Era una prueba. No se escribió ni se llamó a nadie.',
+    cancelledMessage:
+      'La cancelaste igual que una alerta real. No se escribió ni se llamó a nadie.',
     fix_one: 'Resolver el problema',
     fix_other: 'Resolver los problemas',
     recipients: 'Quién la recibiría',

@@ -47,7 +47,7 @@ export const call: Translation<typeof english> = {
   text: {
     confirm: 'Enviar SMS',
     emergency: {
-      action: '¿No puedes hablar? SMS al {{number}}',
+      action: '¿Sin voz? Escribir al {{number}}',
       confirmTitle: '¿Pedir ayuda al {{number}} por SMS?',
       confirmMessage:
         'Diremos que necesitas ayuda y, si lo sabemos, dónde estás. {{caveat}}, así que llama si puedes.',

@@ -15,18 +15,15 @@ export function CancelledScreen({ incident }: IncidentProps): ReactElement {
   return (
     <Screen
       contentStyle={styles.content}
-      footer={
-        <>
-          {!isTest && <CallEmergencyButton variant="emergencyOutline" />}
-          <CloseButton incident={incident} variant="primary" />
-        </>
-      }
+      footer={<CloseButton incident={incident} variant="primary" />}
     >
       <StatusHeader
         icon="bell-off"
         title={t(`${namespace}.title`)}
         message={t(`${namespace}.message`)}
       />
+      {/* Outside the footer, where the finger that held Cancel still is. */}
+      {!isTest && <CallEmergencyButton variant="emergencyOutline" />}
     </Screen>
   );
 }

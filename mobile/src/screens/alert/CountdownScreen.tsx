@@ -52,11 +52,12 @@ export function CountdownScreen({ incident }: IncidentProps): ReactElement {
         <CallEmergencyButton
           label={t('alert.callNumber', { number: callNumber })}
           variant={actionVariant}
+          icon={isCompact ? undefined : 'phone-call'}
           isDisabled={isTest}
         />
         <HoldButton
           variant={actionVariant}
-          icon="send"
+          icon={isCompact ? undefined : 'send'}
           label={t(isTest ? 'alert.testCountdown.send' : 'alert.countdown.send')}
           accessibilityLabel={t(
             isTest ? 'alert.testCountdown.sendAction' : 'alert.countdown.sendAction',

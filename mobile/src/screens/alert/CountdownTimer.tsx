@@ -18,7 +18,7 @@ const MIN_RING_SIZE = 148;
 const MAX_RING_SIZE = 264;
 const DIGIT_TO_RING_RATIO = 0.38;
 /** The height of the rest of the screen. A constant spares the first frame a layout pass. */
-const RESERVED_HEIGHT = { compact: 400, regular: 480 };
+const RESERVED_HEIGHT = { compact: 388, regular: 480 };
 
 function useRingSize(): number {
   const { height, fontScale } = useWindowDimensions();
@@ -71,7 +71,7 @@ export function CountdownTimer({ incident }: IncidentProps): ReactElement {
             variant="countdown"
             isCentered
             isTabular
-            style={{ width: ringSize, fontSize, lineHeight: fontSize * 1.1 }}
+            style={{ width: ringSize, fontSize, lineHeight: fontSize * 1.05 }}
           >
             {remainingSeconds}
           </AppText>

@@ -6,6 +6,9 @@ import { StatusHeader } from '../../components/StatusHeader';
 import { getCurrentMessages, isRetrying, isWaitingForService } from '../../domain/deliveryProgress';
 import { useAppState } from '../../hooks/useAppState';
 import { selectEmergencyNumbers } from '../../runtime/selectors';
+import { DriverReadout } from '../call/DriverReadout';
+import { LocationReadout } from '../call/LocationReadout';
+import { ManualAlertButton } from '../call/ManualAlertButton';
 import { AlertScreenLayout } from './AlertScreenLayout';
 import { AnyNetworkBanner } from './AnyNetworkBanner';
 import { describeDelivery } from './describeDelivery';
@@ -16,6 +19,19 @@ import { LocationCard } from './LocationCard';
 import { RecipientStatusList } from './RecipientStatusList';
 import { RetractionButton } from './RetractionButton';
 import { RetryNowButton } from './RetryNowButton';
+
+/** A manual alert's status replaces the emergency call screen, and so keeps that screen's content. */
+function CallerDetails({ incident }: IncidentProps): ReactElement {
+  if (incident.type !== 'manual') return <LocationCard incident={incident} />;
+  return (
+    <>
+      <ManualAlertButton incident={incident} recipientRole="emergency" />
+      <ManualAlertButton incident={incident} recipientRole="contact" />
+      <LocationReadout incident={incident} />
+      <DriverReadout />
+    </>
+  );
+}
 
 export function DeliveryStatusScreen({ incident }: IncidentProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +55,7 @@ export function DeliveryStatusScreen({ incident }: IncidentProps): ReactElement 
       {needsHelp && hasEmergencyRecipient && <EmergencyTextBanner />}
       <RecipientStatusList incident={incident} />
       {needsHelp && isWaitingForService(incident) && <AnyNetworkBanner />}
-      {needsHelp && <LocationCard incident={incident} />}
+      {needsHelp && <CallerDetails incident={incident} />}
       {hasRetries && <RetractionButton incident={incident} />}
     </AlertScreenLayout>
   );

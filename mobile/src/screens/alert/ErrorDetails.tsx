@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { Delivery } from '../../domain/delivery';
 import { joinDetails } from '../../i18n/formatters';
-import { MIN_TOUCH_TARGET, SPACING } from '../../theme/metrics';
+import { ALERT_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 
 /** The raw errors of `failedDeliveries`, without repeats, behind a "Details" toggle. */
 export function ErrorDetails({ failedDeliveries }: { failedDeliveries: Delivery[] }): ReactElement {
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: MIN_TOUCH_TARGET,
+    minHeight: ALERT_TOUCH_TARGET,
   },
   line: { marginBottom: SPACING.md },
 });

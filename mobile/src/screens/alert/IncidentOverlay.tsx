@@ -47,7 +47,8 @@ function IncidentScreen({ incident }: IncidentProps): ReactElement {
   }
   return (
     <DarkThemeProvider>
-      <ConfirmationProvider>
+      {/* The key discards an open confirmation if the incident's countdown is repeated. */}
+      <ConfirmationProvider key={incident.countdownStartedAt}>
         <ThemedStatusBar />
         <AlertStageScreen incident={incident} />
       </ConfirmationProvider>

@@ -6,12 +6,14 @@ import { Row, type RowProps } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SECOND_MS, type Timestamp } from '../../domain/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import {
   formatAccuracy,
   formatCoordinates,
   formatPosition,
   formatRelativeTime,
   joinDetails,
+  joinLines,
 } from '../../i18n/formatters';
 import type { IncidentProps } from './IncidentProps';
 import { useIncidentLocation, type IncidentLocation } from './useIncidentLocation';
@@ -20,6 +22,7 @@ function describeLocation(
   t: TFunction,
   { status, fix }: IncidentLocation,
   now: Timestamp,
+  isNarrow: boolean,
 ): RowProps {
   if (fix === null) {
     return {
@@ -41,17 +44,19 @@ function describeLocation(
       ),
     };
   }
-  const subtitle = fix.address ? formatPosition(t, fix) : formatAccuracy(t, fix.accuracyM);
-  return { icon: 'map-pin', title: place, subtitle };
+  const accuracy = formatAccuracy(t, fix.accuracyM);
+  const position = isNarrow ? joinLines(formatCoordinates(fix), accuracy) : formatPosition(t, fix);
+  return { icon: 'map-pin', title: place, subtitle: fix.address ? position : accuracy };
 }
 
 export function LocationCard({ incident }: IncidentProps): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime(SECOND_MS, incident.appReceivedAt);
   const location = useIncidentLocation(incident, now);
+  const isNarrow = useIsNarrowLayout();
   return (
     <RowGroup accessible>
-      <Row {...describeLocation(t, location, now)} />
+      <Row {...describeLocation(t, location, now, isNarrow)} />
     </RowGroup>
   );
 }

@@ -5,7 +5,7 @@ import { isInitialMessage, isPending, type OutgoingMessage } from '../../domain/
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { useAppState } from '../../hooks/useAppState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { joinDetails } from '../../i18n/formatters';
+import { joinLines } from '../../i18n/formatters';
 import { selectEmergencyNumbers } from '../../runtime/selectors';
 import { describeCall } from './describeCall';
 import { describeMessage } from './describeMessage';
@@ -30,7 +30,7 @@ export function MessageStatusRow({ incident, message }: MessageStatusRowProps): 
     <>
       <RecipientRow
         recipient={recipient}
-        detail={joinDetails(showsCall && describeCall(t, incident, recipient.number), detail)}
+        detail={joinLines(showsCall && describeCall(t, incident, recipient.number), detail)}
         badge={badge}
       />
       {message.needsManualSend && <ManualSendActions message={message} />}

@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { StatusBadge, type StatusBadgeProps } from '../../components/StatusBadge';
 import type { Recipient } from '../../domain/recipient';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 
 interface RecipientRowProps {
   recipient: Recipient;
@@ -17,12 +18,13 @@ interface RecipientRowProps {
 export function RecipientRow({ recipient, detail, badge }: RecipientRowProps): ReactElement {
   const { t } = useTranslation();
   const { name, number } = recipient;
+  const isNarrow = useIsNarrowLayout();
+  const avatar =
+    name === null ? <IconTile icon="plus" tone="critical" isRound /> : <Avatar name={name} />;
   return (
     <View accessible role="listitem">
       <Row
-        leading={
-          name === null ? <IconTile icon="plus" tone="critical" isRound /> : <Avatar name={name} />
-        }
+        leading={isNarrow ? undefined : avatar}
         title={name ?? t('alert.emergencyRecipient', { number })}
         subtitle={detail}
         trailing={<StatusBadge {...badge} />}

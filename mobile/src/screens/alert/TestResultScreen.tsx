@@ -41,7 +41,11 @@ export function TestResultScreen({ incident, result }: TestResultScreenProps): R
             ? t('alert.testResult.passed')
             : t('alert.testResult.failed', { count: problemCount })
         }
-        message={t('alert.testResult.message')}
+        message={t(
+          incident.state === 'cancelled'
+            ? 'alert.testResult.cancelledMessage'
+            : 'alert.testResult.message',
+        )}
       />
       {!hasPassed && (
         <>

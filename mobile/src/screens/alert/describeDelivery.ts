@@ -54,7 +54,11 @@ function explainProgress(t: TFunction, incident: IncidentRecord, number: string)
         t,
         messages.filter(({ needsManualSend }) => needsManualSend),
       );
-      return t(`alert.explanation.${progress}`, { names });
+      const explanation = t(`alert.explanation.${progress}`, { names });
+      const sentNames = formatNames(t, messages.filter(isSent));
+      return sentNames
+        ? `${t('alert.explanation.sentTo', { names: sentNames })} ${explanation}`
+        : explanation;
     }
     case 'stopped':
       return t('alert.explanation.stopped', { number });

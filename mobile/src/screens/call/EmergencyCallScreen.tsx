@@ -16,7 +16,7 @@ import type { IncidentProps } from '../alert/IncidentProps';
 import { CoveredAlertBanner } from './CoveredAlertBanner';
 import { DriverReadout } from './DriverReadout';
 import { LocationReadout } from './LocationReadout';
-import { ManualAlertActions } from './ManualAlertActions';
+import { ManualAlertButton } from './ManualAlertButton';
 
 export function EmergencyCallScreen({ incident }: IncidentProps): ReactElement {
   const { t } = useTranslation();
@@ -38,11 +38,16 @@ export function EmergencyCallScreen({ incident }: IncidentProps): ReactElement {
         />
       }
       primaryAction={
-        <CallEmergencyButton
-          label={t(hasDialerOpened ? 'call.callAgain' : 'alert.callNumber', { number })}
-        />
+        <>
+          <CallEmergencyButton
+            label={t(hasDialerOpened ? 'call.callAgain' : 'alert.callNumber', { number })}
+          />
+          <ManualAlertButton incident={incident} recipientRole="emergency" icon="message-square" />
+        </>
       }
-      secondaryActions={<ManualAlertActions incident={incident} />}
+      secondaryActions={
+        <ManualAlertButton incident={incident} recipientRole="contact" variant="text" />
+      }
     >
       {hasCallFailed && (
         <ErrorBanner

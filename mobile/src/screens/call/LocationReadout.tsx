@@ -15,7 +15,7 @@ import {
 import { SECOND_MS } from '../../domain/time';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { formatAccuracy, formatRelativeTime } from '../../i18n/formatters';
+import { formatAccuracy, formatRelativeTime, joinDetails } from '../../i18n/formatters';
 import { SPACING } from '../../theme/metrics';
 import type { IncidentProps } from '../alert/IncidentProps';
 import { useIncidentLocation } from '../alert/useIncidentLocation';
@@ -47,13 +47,14 @@ function Coordinate({
   degrees: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const hemisphere = t(`call.${axis}.${degrees < 0 ? 'negative' : 'positive'}`);
   return (
     <View accessible style={styles.coordinate}>
       <AppText variant="caption" color="textSubtle">
         {t(`call.${axis}.label`)}
       </AppText>
-      <AppText variant="readout" isTabular selectable>
+      <AppText variant={isCompact ? 'action' : 'readout'} isTabular selectable>
         {`${formatDegrees(Math.abs(degrees))} ${hemisphere}`}
       </AppText>
     </View>
@@ -83,6 +84,7 @@ export function LocationReadout({ incident }: IncidentProps): ReactElement {
   }
 
   const isFresh = status === 'fresh';
+  const accuracy = isFresh ? formatAccuracy(t, fix.accuracyM) : t('alert.location.approximate');
   const isPrecise = isFresh && fix.accuracyM <= PRECISE_FIX_MAX_ACCURACY_M;
   return (
     <Card>
@@ -95,9 +97,8 @@ export function LocationReadout({ incident }: IncidentProps): ReactElement {
         <StatusBadge
           icon="crosshair"
           tone={isPrecise ? 'success' : 'warning'}
-          label={isFresh ? formatAccuracy(t, fix.accuracyM) : t('alert.location.approximate')}
+          label={joinDetails(accuracy, formatRelativeTime(t, fix.timestamp, now).toLowerCase())}
         />
-        <StatusBadge icon="clock" label={formatRelativeTime(t, fix.timestamp, now)} />
         {headingBadge}
       </View>
     </Card>

@@ -9,7 +9,7 @@ import type { Profile } from '../../domain/profile';
 import { formatClockTime, MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { useAppState } from '../../hooks/useAppState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { formatCoordinates, joinDetails } from '../../i18n/formatters';
+import { formatCoordinates, joinDetails, joinLines } from '../../i18n/formatters';
 import { selectEmergencyNumbers, selectProfile } from '../../runtime/selectors';
 import { describeDelivery } from '../alert/describeDelivery';
 import type { IncidentProps } from '../alert/IncidentProps';
@@ -53,9 +53,7 @@ export function SosHeader({ incident }: IncidentProps): ReactElement {
   if (incident.retractedAt !== null)
     return <StatusHeader {...describeDelivery(t, incident, callNumber)} />;
 
-  const message = [describePlace(t, location), describeVehicle(t, profile)]
-    .filter(Boolean)
-    .join('\n');
+  const message = joinLines(describePlace(t, location), describeVehicle(t, profile));
   if (call && (call.status === 'failed' || now - call.at < CALL_TITLE_TIMEOUT_MS)) {
     return <StatusHeader {...describeRecentCall(t, call, calleeName)} message={message} />;
   }
