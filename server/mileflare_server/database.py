@@ -60,4 +60,4 @@ def truncate_wal() -> None:
     with db.engine.connect() as connection:
         is_busy = connection.exec_driver_sql("PRAGMA wal_checkpoint(TRUNCATE)").scalar()
     if is_busy:
-        logger.warning("WAL checkpoint blocked by another process; the next purge repeats it")
+        logger.warning("WAL checkpoint blocked by another connection; the next purge repeats it")

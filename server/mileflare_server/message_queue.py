@@ -25,9 +25,9 @@ CLAIM_MESSAGE = select(Message).from_statement(
 )
 
 
-def list_due_message_ids() -> Sequence[str]:
+def list_due_message_ids(due_at: float) -> Sequence[str]:
     with db.engine.connect() as connection:
-        return connection.scalars(SELECT_DUE_IDS, {"now": time.time()}).all()
+        return connection.scalars(SELECT_DUE_IDS, {"now": due_at}).all()
 
 
 def claim_message(message_id: str) -> Message | None:

@@ -10,8 +10,9 @@ from flask import Flask
 from .database import erase_deleted_bytes
 from .message_queue import renew_leases
 from .retention import purge_expired_records
+from .sending import active_message_ids
 from .settings import Settings
-from .tasks import active_message_ids, requeue_due_messages
+from .tasks import requeue_due_messages
 
 PURGE_INTERVAL_SECONDS = 60
 ERASE_INTERVAL_SECONDS = 3600

@@ -10,7 +10,6 @@ from .request_parser import request_parser
 from .results import wait_for_result
 from .schemas import SmsRequestSchema, SmsStatusSchema
 from .submission import submit_message
-from .tasks import enqueue_message
 
 blueprint = Blueprint("sms", __name__)
 blueprint.ARGUMENTS_PARSER = request_parser
@@ -31,9 +30,6 @@ def post_sms(incident_id: str, recipient: str, text: str) -> dict[str, str | Non
     if mailbox is None:
         return {"status": MessageStatus.FAILED, "error": FailureCode.EMERGENCY_NUMBER_UNSUPPORTED}
 
-    message = submit_message(get_token(), incident_id, recipient, mailbox, text)
-    if message.status == MessageStatus.SENT:
-        return {"status": MessageStatus.SENT, "error": None}
-    enqueue_message(message.id)
-    status, error = wait_for_result(message.id)
+    message_id = submit_message(get_token(), incident_id, recipient, mailbox, text)
+    status, error = wait_for_result(message_id)
     return {"status": status, "error": error}

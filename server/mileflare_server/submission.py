@@ -9,6 +9,7 @@ from .database import db
 from .installations import lock_installation
 from .limits import count_message
 from .models import Message, MessageStatus
+from .tasks import enqueue_message
 
 HAS_SAME_TEXT = Message.text_hash == bindparam("text_hash")
 # The row with the request's idempotency key, or else a failed row for the same recipient. After a
@@ -27,10 +28,8 @@ SELECT_REUSABLE_MESSAGE = (
 )
 
 
-def submit_message(
-    token: Token, incident_id: str, recipient: str, mailbox: str, text: str
-) -> Message:
-    """Commit the message as queued, unless it is sent already, and return its row."""
+def submit_message(token: Token, incident_id: str, recipient: str, mailbox: str, text: str) -> str:
+    """Commit and enqueue the message, unless it is queued or sent already. Return its id."""
     # With the lock, concurrent requests can neither store a message twice nor exceed a limit.
     installation_id = lock_installation(token)
     key = {
@@ -46,10 +45,13 @@ def submit_message(
         db.session.add(message)
 
     message.last_requested_at = time.time()
-    if message.status not in (MessageStatus.QUEUED, MessageStatus.SENT):
+    needs_task = message.status not in (MessageStatus.QUEUED, MessageStatus.SENT)
+    if needs_task:
         message.recipient, message.mailbox = recipient, mailbox
         message.text, message.text_hash = text, key["text_hash"]
         message.status, message.error = MessageStatus.QUEUED, None
         message.queued_at = message.next_attempt_at = message.last_requested_at
     db.session.commit()
-    return message
+    if needs_task:
+        enqueue_message(message.id)
+    return message.id

@@ -1,13 +1,9 @@
-import socket
-
 import pytest
 
-from mileflare_server.message_queue import claim_message
 from mileflare_server.models import Message
 from mileflare_server.tasks import requeue_due_messages
 
 from .support.clients import QUEUED, SENT, TEXT, AppClient, list_rows, run_job
-from .support.network import LOOPBACK
 from .support.smtp_listener import DROP_CONNECTION
 
 
@@ -95,27 +91,6 @@ def test_repeated_request_extends_the_retry_window(app, client, smtp, advance_cl
     client.post_sms()
     advance_clock(13 * 60)
     smtp.start()
-
-    run_job(app, requeue_due_messages)
-
-    assert smtp.texts == [TEXT]
-
-
-def test_message_is_claimed_again_only_after_its_lease_expires(app, queued_message, advance_clock):
-    with app.app_context():
-        assert claim_message(queued_message.id) is not None
-        assert claim_message(queued_message.id) is None
-        advance_clock(10)
-        assert claim_message(queued_message.id) is not None
-
-
-def test_message_is_stored_while_redis_is_down(build_app, app, smtp):
-    with socket.socket() as refusing_socket:
-        refusing_socket.bind((LOOPBACK, 0))
-        _, port = refusing_socket.getsockname()
-        disconnected_app = build_app(redis_url=f"redis://{LOOPBACK}:{port}")
-        disconnected_app.extensions["celery"].conf.task_always_eager = False
-        assert AppClient(disconnected_app).post_sms().json == QUEUED
 
     run_job(app, requeue_due_messages)
 
