@@ -136,7 +136,7 @@
 
 .segments label {
   position: relative;
-  flex: 1;
+  flex: auto;
   padding: 7px 4px;
   border-radius: 9px;
   color: var(--textSubtle);

@@ -39,6 +39,9 @@
   overflow: hidden;
   border: 10px solid var(--ink);
   border-radius: 54px;
+  /* Covers the light fringe where the corners clip the frame. */
+  outline: 2px solid var(--ink);
+  outline-offset: -11px;
   box-shadow:
     0 0 0 2px var(--deviceBody),
     0 16px 40px var(--shadow);
@@ -112,6 +115,10 @@
   font: 12px var(--font-bold);
   letter-spacing: 0.8px;
   text-transform: uppercase;
+}
+
+.card > p:last-of-type {
+  margin-bottom: 4px;
 }
 
 .stack {

@@ -16,7 +16,6 @@ body > div[style*='safe-area-inset-top'] {
 .system-bars > * {
   position: fixed;
   color: white;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
