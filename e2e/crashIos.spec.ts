@@ -1,6 +1,20 @@
+import type { Page } from '@playwright/test';
+
 import { MAYA_NUMBER } from '../mobile/test/builders';
 import { CANCEL_WINDOW_MS, CONTACT_NUMBERS, EXPECTED_ALERT_TEXT } from './support/crashAlert';
 import { expect, test } from './support/fixtures';
+
+const SOCKET_IO_CONNECT_PACKET = '40';
+
+async function waitForSocketConnection(page: Page) {
+  const socket = await page.waitForEvent('websocket', {
+    predicate: (candidate) => candidate.url().includes('/socket.io'),
+    timeout: 60_000,
+  });
+  await socket.waitForEvent('framereceived', ({ payload }) =>
+    String(payload).startsWith(SOCKET_IO_CONNECT_PACKET),
+  );
+}
 
 test('delivers the contacts’ texts to the SMTP sink', async ({ app, panel, backend }) => {
   await app.open({ view: 'panel', driver: null });
@@ -34,6 +48,25 @@ test('opens the composer from a notification on a locked phone', async ({ app, p
   await panel.getCard('System screen').getByRole('button', { name: 'Tap to text 911' }).click();
 
   await expect(panel.getInboxEntries('911', 'Composer opened')).toHaveCount(1);
+});
+
+test('shows a queued text as sent through the status socket', async ({ app, backend }) => {
+  await app.open({ platform: 'ios' });
+  await backend.stopService('sink');
+  const socketConnection = waitForSocketConnection(app.page);
+  await app.sendCrash();
+  await app.advanceTime(CANCEL_WINDOW_MS);
+  await socketConnection;
+  await expect(app.getText('Sent to Maya and Jon')).toBeHidden();
+
+  await backend.startSink();
+
+  // The app's time does not move, so its own retry interval never ends.
+  await expect(async () => {
+    await app.advanceTime(0);
+    expect(await app.getText('Sent to Maya and Jon').isVisible()).toBe(true);
+  }).toPass({ timeout: 60_000 });
+  expect(await backend.getSentTexts(MAYA_NUMBER)).toEqual([EXPECTED_ALERT_TEXT]);
 });
 
 for (const driverName of ['José Müller', '김민준 Ольга']) {

@@ -47,6 +47,8 @@ export default defineConfig({
       use: {
         deviceScaleFactor: 2,
         contextOptions: { reducedMotion: 'reduce' },
+        // Saves starting a renderer for each state. Storage is still cleared between them.
+        reuseContext: true,
       },
     },
   ],

@@ -45,7 +45,7 @@ export class Backend {
   readonly serverUrl: string;
   readonly sink: SinkClient;
   private readonly dataDirectory = mkdtempSync(path.join(tmpdir(), 'mileflare-server-'));
-  private readonly processes = new Set<ChildProcess>();
+  private readonly processes = new Map<string, ChildProcess>();
   private output = '';
 
   constructor(ports: BackendPorts) {
@@ -55,7 +55,7 @@ export class Backend {
   }
 
   async start(previewOrigin: string): Promise<void> {
-    const { serverPort, smtpPort, sinkPort } = this.ports;
+    const { serverPort, smtpPort } = this.ports;
     const options = {
       host: LOOPBACK_HOST,
       port: serverPort,
@@ -64,17 +64,27 @@ export class Backend {
       overrides: { DATABASE_URL: `sqlite:///${this.dataDirectory}/server.sqlite3` },
     };
     assertServerInstalled();
-    const sinkCommand = createSinkCommand(LOOPBACK_HOST, smtpPort, sinkPort);
-    await this.startService(sinkCommand, this.sink.messagesUrl);
+    await this.startSink();
     await runCommand(createMigrateCommand(options));
     await this.startService(createServerCommand(options), `${this.serverUrl}/health`);
   }
 
   async stop(): Promise<void> {
-    for (const child of [...this.processes].reverse()) {
-      if (child.kill('SIGINT')) await once(child, 'exit');
-    }
+    await this.stopService('server');
+    await this.stopService('sink');
     rmSync(this.dataDirectory, { recursive: true });
+  }
+
+  /** Does nothing while the sink is running. */
+  async startSink(): Promise<void> {
+    if (this.processes.has('sink')) return;
+    const command = createSinkCommand(LOOPBACK_HOST, this.ports.smtpPort, this.ports.sinkPort);
+    await this.startService(command, this.sink.messagesUrl);
+  }
+
+  async stopService(name: 'server' | 'sink'): Promise<void> {
+    const child = this.processes.get(name);
+    if (child?.kill('SIGINT')) await once(child, 'close');
   }
 
   async getSentTexts(number: string): Promise<string[]> {
@@ -91,13 +101,13 @@ export class Backend {
 
   private async startService({ name, file, args, env }: Command, readyUrl: string): Promise<void> {
     const child = spawn(file, args, { cwd: REPOSITORY_ROOT, env: { ...process.env, ...env } });
-    this.processes.add(child);
-    child.once('close', () => this.processes.delete(child));
+    this.processes.set(name, child);
+    child.once('close', () => this.processes.delete(name));
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => (this.output += chunk));
     }
     while (!(await isResponding(readyUrl))) {
-      if (!this.processes.has(child)) throw new Error(`${name} exited at startup:\n${this.output}`);
+      if (!this.processes.has(name)) throw new Error(`${name} exited at startup:\n${this.output}`);
       await sleep(POLL_INTERVAL_MS);
     }
   }

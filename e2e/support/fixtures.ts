@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type WebError } from '@playwright/test';
 
 import { Backend, findFreePorts } from './Backend';
 import { ControlPanel } from './ControlPanel';
@@ -9,12 +9,13 @@ const BACKEND_START_TIMEOUT_MS = 120_000;
 /** The app talks to the fake gateway inside the page. An uncaught error fails the test. */
 export const testWithFakeGateway = baseTest.extend<{ app: PreviewPage; panel: ControlPanel }>({
   context: async ({ context }, provide) => {
-    const pageErrors: string[] = [];
-    context.on('weberror', (webError) =>
-      pageErrors.push(webError.error().stack ?? String(webError.error())),
-    );
+    const pageErrors: Error[] = [];
+    const recordError = (webError: WebError) => pageErrors.push(webError.error());
+    context.on('weberror', recordError);
     await provide(context);
-    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+    context.off('weberror', recordError);
+    if (pageErrors.length > 0)
+      throw new Error('uncaught error in the page', { cause: pageErrors[0] });
   },
   app: async ({ page }, provide) => {
     // The fake map's `slow` mode needs a request that is never answered.
@@ -27,6 +28,7 @@ export const testWithFakeGateway = baseTest.extend<{ app: PreviewPage; panel: Co
 /** The app talks to the worker's real server, as a new installation and with an empty sink. */
 export const test = testWithFakeGateway.extend<object, { backend: Backend }>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
     async ({}, provide) => {
       const backend = new Backend(await findFreePorts());
       try {
@@ -40,6 +42,7 @@ export const test = testWithFakeGateway.extend<object, { backend: Backend }>({
   ],
   app: async ({ page, backend }, provide, testInfo) => {
     const { serverPort, sinkPort } = backend.ports;
+    await backend.startSink();
     await backend.sink.clearMessages();
     await provide(new PreviewPage(page, { serverPort, sinkPort }));
     await testInfo.attach('server output', { body: backend.drainOutput() });
