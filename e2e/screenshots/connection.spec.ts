@@ -42,7 +42,7 @@ test(
   'device problems',
   captureState({
     arrange: (app) =>
-      openConnection(app, { deviceBatteryPct: 9, isBluetoothOn: false, phoneBatteryPct: 8 }),
+      openConnection(app, { deviceBatteryPct: 9, isDevicePowered: false, phoneBatteryPct: 8 }),
     expectedText: 'Device not connected',
   }),
 );
@@ -96,9 +96,21 @@ test(
   'permissions',
   captureState({
     arrange: async (app) => {
-      await changePermissions(app, { location: 'denied', notifications: 'blocked' });
+      await changePermissions(app, {
+        location: 'denied',
+        backgroundLocation: 'denied',
+        notifications: 'blocked',
+      });
       await app.pressButton(/^Review/);
     },
     expectedText: 'Off: you may miss the countdown',
+  }),
+);
+
+test(
+  'bluetooth off',
+  captureState({
+    arrange: (app) => openConnection(app, { isBluetoothOn: false }),
+    expectedText: '1 thing to fix',
   }),
 );

@@ -1,16 +1,13 @@
 import { PERMISSION_NAMES } from '../../mobile/src/domain/phoneStatus';
 import { checks } from '../../mobile/src/i18n/en/checks';
-import { buildContactDraft } from '../../mobile/test/builders';
+import {
+  disconnectNetworks,
+  LONG_NAMES_DRIVER,
+  loseGpsSignal,
+  sendCrashAndWait,
+} from '../support/alertActions';
 import { captureState, test } from '../support/captureState';
 import { changePermissions, resumeOnboarding } from '../support/setupActions';
-
-const LONG_NAMES = [
-  'Maximiliana Featherstonehaugh',
-  'Bartholomew Okonkwo-Richardson',
-  'Guadalupe Fernández',
-  'Christopher Papadopoulos',
-  'Inés Wolfeschlegel',
-];
 
 test('protected', captureState({ expectedText: 'You’re protected' }));
 
@@ -81,10 +78,7 @@ test(
 test(
   'no gps fix',
   captureState({
-    arrange: async (app) => {
-      await app.evaluate(({ phone }) => phone.location.loseSignal());
-      await app.advanceTime(130_000);
-    },
+    arrange: loseGpsSignal,
     expectedText: 'No fix yet',
   }),
 );
@@ -107,9 +101,8 @@ test(
   'alert in progress',
   captureState({
     arrange: async (app) => {
-      await app.changeSettings({ hasCellularService: false, isOnline: false });
-      await app.sendCrash();
-      await app.advanceTime(35_000);
+      await disconnectNetworks(app);
+      await sendCrashAndWait(app, 35_000);
       await app.evaluate(({ runtime }) =>
         runtime.alerts.dismissIncident(runtime.incidentStore.getState().incidents[0].id),
       );
@@ -147,14 +140,8 @@ test(
   'long names',
   captureState({
     driver: {
-      profile: {
-        driverName: 'Maximiliana-Guadalupe Featherstonehaugh',
-        vehicleDesc: 'Metallic midnight blue Mercedes-Benz Sprinter with roof rack',
-        emergencyNumber: '102030',
-      },
-      contacts: LONG_NAMES.map((name, index) =>
-        buildContactDraft({ name, phoneE164: `+1202555015${index}` }),
-      ),
+      ...LONG_NAMES_DRIVER,
+      profile: { ...LONG_NAMES_DRIVER.profile, emergencyNumber: '102030' },
     },
     expectedText: 'You’re protected',
   }),

@@ -11,10 +11,19 @@ export function findProblem({ problems }: Readiness, checkId: CheckId): Readines
   return problems.find(({ id }) => id === checkId) ?? null;
 }
 
-/** The problems that can be fixed now: background location cannot be granted before location. */
-export function getFixableProblems(readiness: Readiness): ReadinessCheck[] {
-  if (findProblem(readiness, 'locationPermission') === null) return readiness.problems;
-  return readiness.problems.filter(({ id }) => id !== 'backgroundLocationPermission');
+/** The checks whose failure explains `problem` by itself. */
+function getCauseIds({ id, result }: ReadinessCheck): CheckId[] {
+  if (id === 'backgroundLocationPermission') return ['locationPermission'];
+  // A critical `device` is unpaired, which working Bluetooth does not change.
+  if (id === 'device' && result === 'warning') return ['bluetooth', 'bluetoothPermission'];
+  return [];
+}
+
+/** Omits each problem that only follows from another one. */
+export function getRootProblems(readiness: Readiness): ReadinessCheck[] {
+  return readiness.problems.filter((problem) =>
+    getCauseIds(problem).every((causeId) => findProblem(readiness, causeId) === null),
+  );
 }
 
 export function getWorstResult(checks: readonly ReadinessCheck[]): CheckResult {

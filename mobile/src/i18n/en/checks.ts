@@ -12,11 +12,11 @@ export const checks = {
   },
   bluetooth: {
     problem: 'Bluetooth is off',
-    consequence: 'Your phone can’t hear your device, so a crash won’t be detected.',
+    consequence: 'Your device can’t report a crash.',
   },
   bluetoothPermission: {
     problem: 'Bluetooth access is off',
-    consequence: 'Mileflare can’t hear your device, so a crash won’t be detected.',
+    consequence: 'Your device can’t report a crash.',
   },
   locationPermission: {
     problem: 'Location access is off',

@@ -16,8 +16,8 @@ export const connection = {
     allow: 'Allow',
     fix: 'Fix',
     pair: 'Pair',
-    recheck: 'Recheck',
     restart: 'Restart',
+    retry: 'Retry',
     review: 'Review',
     settings: 'Settings',
     turnOn: 'Turn on',
@@ -57,7 +57,7 @@ export const connection = {
     description: 'After a crash you may not be able to touch your phone.',
     allowed: 'Allowed',
     unreadable: 'We couldn’t read your phone’s settings.',
-    approximate: 'Approximate: texts could be miles off',
+    approximate: 'Texts could be miles off: turn on Precise location',
     smsRestricted: {
       title: 'Can’t switch SMS on?',
       message: 'In Settings, open the three-dot menu and choose “Allow restricted settings” first.',
@@ -79,7 +79,7 @@ export const connection = {
     },
     sms: {
       name: 'SMS',
-      purpose: 'Texts for help when you can’t',
+      purpose: 'Sends the alert for you',
       loss: 'Off: this phone can’t text by itself',
     },
     call: {

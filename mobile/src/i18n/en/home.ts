@@ -2,6 +2,7 @@ export const home = {
   greeting: 'Hi, {{name}}',
   status: {
     protected: { title: 'You’re protected', caption: 'Crash alerts are on' },
+    limited: { title: 'Partly protected', caption: 'Some functions are off' },
     checking: { title: 'Checking…', caption: 'One moment' },
     no_device: { title: 'Not protected yet', caption: 'Welcome' },
     bluetooth_unavailable: { title: 'Not protected', caption: 'Crash alerts need Bluetooth' },

@@ -8,7 +8,7 @@ export const onboarding = {
     cancel: 'Keep editing',
   },
   welcome: {
-    headline: 'It asks for help when you can’t.',
+    headline: 'It asks for help when\u00a0you can’t.',
     detection: 'Your device feels the crash',
     cancellation: 'You get {{seconds}} seconds to cancel',
     messaging: 'We text your location for you',

@@ -42,13 +42,13 @@ export const pairing = {
       title: 'Couldn’t save {{name}}',
       body: 'Check that your phone has free storage and try again.',
     },
-    paired: { title: 'Device paired', body: 'It reconnects by itself whenever you’re in the car.' },
+    paired: { title: 'Device paired', body: 'It reconnects by itself on every drive.' },
   },
   tips: {
     power: { title: 'Is it powered?', body: 'Plug it in and switch the ignition on' },
     distance: { title: 'Are you close enough?', body: 'Sit in the car with your phone' },
     otherPhone: {
-      title: 'Is it free?',
+      title: 'Is it in use?',
       body: 'Another phone may be connected: turn off its Bluetooth',
     },
   },

@@ -12,19 +12,19 @@ export const checks: Translation<typeof english> = {
   },
   bluetooth: {
     problem: 'El Bluetooth está apagado',
-    consequence: 'Tu teléfono no oye tu dispositivo, así que no se detectará un choque.',
+    consequence: 'Tu dispositivo no puede avisar de un choque.',
   },
   bluetoothPermission: {
     problem: 'Sin acceso a Bluetooth',
-    consequence: 'Mileflare no oye tu dispositivo, así que no se detectará un choque.',
+    consequence: 'Tu dispositivo no puede avisar de un choque.',
   },
   locationPermission: {
     problem: 'Sin acceso a la ubicación',
     consequence: 'Los mensajes no pueden decir dónde estás.',
   },
   backgroundLocationPermission: {
-    problem: 'La ubicación no está permitida siempre',
-    consequence: 'Con el teléfono bloqueado, los mensajes podrían ir sin ubicación.',
+    problem: 'Ubicación limitada',
+    consequence: 'Con el teléfono bloqueado, quizá no podamos ubicarte.',
   },
   smsPermission: {
     problem: 'Sin acceso a SMS',

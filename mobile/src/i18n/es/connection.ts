@@ -19,8 +19,8 @@ export const connection: Translation<typeof english> = {
     allow: 'Permitir',
     fix: 'Resolver',
     pair: 'Vincular',
-    recheck: 'Comprobar',
     restart: 'Reiniciar',
+    retry: 'Reintentar',
     review: 'Revisar',
     settings: 'Ajustes',
     turnOn: 'Activar',
@@ -40,7 +40,7 @@ export const connection: Translation<typeof english> = {
     nativeSms: 'Mensajes desde este teléfono',
     gatewaySms: 'Mensajes por internet',
     location: 'Ubicación',
-    alarm: 'Alarma con pantalla bloqueada',
+    alarm: 'Alarma y cuenta regresiva',
     calls: 'Llamadas SOS',
     background: 'Protección en segundo plano',
     contacts: 'Contactos',
@@ -51,7 +51,7 @@ export const connection: Translation<typeof english> = {
     heard: 'respondió {{time}}',
     sims_one: 'SIM lista',
     sims_other: '{{count}} SIM listas',
-    backupLatency: 'La vía de respaldo respondió en {{latencyMs}}\u00a0ms',
+    backupLatency: 'El respaldo respondió en {{latencyMs}}\u00a0ms',
     latency: 'Respondió en {{latencyMs}}\u00a0ms',
     location: 'Precisa · permitida siempre',
     calls: 'Marca solo, con altavoz',
@@ -63,7 +63,7 @@ export const connection: Translation<typeof english> = {
     description: 'Después de un choque quizá no puedas tocar tu teléfono.',
     allowed: 'Permitido',
     unreadable: 'No pudimos leer los ajustes de tu teléfono.',
-    approximate: 'Aproximada: puede fallar por kilómetros',
+    approximate: 'Puede fallar por kilómetros: activa la ubicación precisa',
     smsRestricted: {
       title: '¿No puedes activar los SMS?',
       message:
@@ -86,7 +86,7 @@ export const connection: Translation<typeof english> = {
     },
     sms: {
       name: 'SMS',
-      purpose: 'Pide ayuda cuando tú no puedes',
+      purpose: 'Envía la alerta por ti',
       loss: 'Sin permiso: este teléfono no enviará SMS solo',
     },
     call: {
@@ -103,15 +103,15 @@ export const connection: Translation<typeof english> = {
   android: {
     title: 'Mantén Mileflare activa',
     batteryOptimization: {
-      name: 'Uso en segundo plano',
-      purpose: 'Para que el ahorro de batería no detenga las alertas',
+      name: 'Segundo plano',
+      purpose: 'Evita el ahorro de batería',
     },
     unusedAppReset: {
       name: 'Activa aunque no la abras',
       purpose: 'Requiere desactivar “Pausar actividad”',
     },
     fullScreenAlerts: {
-      name: 'Alertas en pantalla de bloqueo',
+      name: 'Pantalla de bloqueo',
       purpose: 'Para cancelar sin desbloquear',
     },
   },

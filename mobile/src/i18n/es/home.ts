@@ -5,11 +5,12 @@ export const home: Translation<typeof english> = {
   greeting: 'Hola, {{name}}',
   status: {
     protected: { title: 'Protección activa', caption: 'Las alertas de choque están activas' },
+    limited: { title: 'Protección parcial', caption: 'Hay funciones desactivadas' },
     checking: { title: 'Comprobando…', caption: 'Un momento' },
-    no_device: { title: 'Aún sin protección', caption: 'Te damos la bienvenida' },
+    no_device: { title: 'Sin protección', caption: 'Te damos la bienvenida' },
     bluetooth_unavailable: { title: 'Sin protección', caption: 'Las alertas necesitan Bluetooth' },
     out_of_range: { title: 'Fuera de alcance', caption: 'Las alertas vuelven cerca de tu auto' },
-    no_contacts: { title: 'Aún sin protección', caption: 'Añade un contacto a quien avisar' },
+    no_contacts: { title: 'Sin protección', caption: 'Añade un contacto a quien avisar' },
     no_route: { title: 'Sin protección', caption: 'No podemos avisar a tus contactos' },
   },
   device: {

@@ -35,7 +35,7 @@ export const pairing: Translation<typeof english> = {
       title: 'Este teléfono no puede conectarse',
       body: 'No tiene el tipo de Bluetooth que usa tu dispositivo. Aún puedes pedir ayuda desde la app.',
     },
-    not_found: { title: 'No encontramos ninguno', body: 'Revisa esto e inténtalo de nuevo.' },
+    not_found: { title: 'Dispositivo no encontrado', body: 'Revisa esto e inténtalo de nuevo.' },
     connecting: { title: 'Conectando con {{name}}', body: 'Tarda unos segundos.' },
     connection_failed: {
       title: 'No se pudo conectar con {{name}}',
@@ -47,14 +47,14 @@ export const pairing: Translation<typeof english> = {
     },
     paired: {
       title: 'Dispositivo vinculado',
-      body: 'Se reconecta solo cada vez que subes al auto.',
+      body: 'Se reconecta solo en cada viaje.',
     },
   },
   tips: {
     power: { title: '¿Tiene corriente?', body: 'Enchúfalo y enciende tu auto' },
     distance: { title: '¿Estás cerca?', body: 'Siéntate en el auto con tu teléfono' },
     otherPhone: {
-      title: '¿Está libre?',
+      title: '¿Está en uso?',
       body: 'Puede haber otro teléfono conectado: apaga su Bluetooth',
     },
   },

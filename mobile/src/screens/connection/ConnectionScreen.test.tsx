@@ -101,6 +101,13 @@ describe('problems', () => {
 
     expect(screen.getByText(/Another phone may be connected/)).toBeOnTheScreen();
   });
+
+  it('does not blame the device while Bluetooth is off', async () => {
+    await openConnection({ configurePhone: (phone) => phone.ble.setState('off') });
+
+    expect(screen.getByText('Bluetooth is off')).toBeOnTheScreen();
+    expect(screen.queryByText('Device not connected')).not.toBeOnTheScreen();
+  });
 });
 
 describe('Check again', () => {

@@ -9,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Screen } from '../../components/Screen';
 import { useRuntime } from '../../context/RuntimeContext';
-import { getFixableProblems } from '../../domain/readinessProblems';
+import { getRootProblems } from '../../domain/readinessProblems';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
 import { selectReadiness } from '../../runtime/selectors';
@@ -56,7 +56,7 @@ export function ConnectionScreen(): ReactElement {
           {summaryText}
         </AppText>
       </Card>
-      {getFixableProblems(readiness).map((problem) => (
+      {getRootProblems(readiness).map((problem) => (
         <Banner key={problem.id} {...describeProblem(problem)} />
       ))}
       <WorkingChecks checks={readiness.checks} />

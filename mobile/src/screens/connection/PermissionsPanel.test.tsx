@@ -48,7 +48,7 @@ it('treats an approximate location grant as a lost function', async () => {
 
   await app.pressButton('Allow: Location');
 
-  expect(screen.getByText('Approximate: texts could be miles off')).toBeOnTheScreen();
+  expect(screen.getByText('Texts could be miles off: turn on Precise location')).toBeOnTheScreen();
 });
 
 it('recovers on Retry when the phone status could not be read', async () => {

@@ -99,7 +99,7 @@ const CHECK_GROUPS: CheckGroup[] = [
     name: 'calls',
     icon: 'phone',
     requiredId: 'callPermission',
-    relatedIds: ['sim'],
+    relatedIds: ['sim', 'contacts'],
     formatDetail: (t) => t('connection.details.calls'),
   },
   {
@@ -111,7 +111,7 @@ const CHECK_GROUPS: CheckGroup[] = [
   },
   {
     name: 'phoneBattery',
-    icon: 'battery-charging',
+    icon: 'battery',
     requiredId: 'phoneBattery',
     relatedIds: [],
     formatDetail: (t, { phoneStatus }) =>

@@ -11,9 +11,10 @@ export const RESULT_TONES: Record<CheckResult, Tone> = {
   critical: 'critical',
 };
 
-export const CHECK_PRESENTATION: Record<CheckId, { icon: IconName; action: FixAction }> = {
-  device: { icon: 'cpu', action: 'recheck' },
-  deviceBattery: { icon: 'battery', action: 'recheck' },
+/** `action` is null where nothing on the phone can fix the problem. */
+export const CHECK_PRESENTATION: Record<CheckId, { icon: IconName; action: FixAction | null }> = {
+  device: { icon: 'cpu', action: null },
+  deviceBattery: { icon: 'battery', action: null },
   bluetooth: { icon: 'bluetooth', action: 'turnOn' },
   bluetoothPermission: { icon: 'bluetooth', action: 'allow' },
   locationPermission: { icon: 'map-pin', action: 'allow' },
@@ -27,9 +28,9 @@ export const CHECK_PRESENTATION: Record<CheckId, { icon: IconName; action: FixAc
   batteryOptimization: { icon: 'battery', action: 'fix' },
   unusedAppReset: { icon: 'pause-circle', action: 'fix' },
   fullScreenAlerts: { icon: 'maximize', action: 'allow' },
-  phoneBattery: { icon: 'battery', action: 'recheck' },
+  phoneBattery: { icon: 'battery', action: null },
   sim: { icon: 'bar-chart', action: 'settings' },
   data: { icon: 'wifi-off', action: 'settings' },
-  server: { icon: 'cloud-off', action: 'recheck' },
+  server: { icon: 'cloud-off', action: 'retry' },
   contacts: { icon: 'users', action: 'review' },
 };

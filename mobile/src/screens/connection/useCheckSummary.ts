@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getFixableProblems, getWorstResult } from '../../domain/readinessProblems';
+import { getRootProblems, getWorstResult } from '../../domain/readinessProblems';
 import { useAppState } from '../../hooks/useAppState';
 import { selectReadiness } from '../../runtime/selectors';
 import type { Tone } from '../../theme/palettes';
@@ -18,7 +18,7 @@ export function useCheckSummary(): CheckSummary {
     if (state.phoneStatus === null)
       return { text: t('connection.summary.checking'), tone: 'neutral' };
 
-    const problems = getFixableProblems(selectReadiness(state));
+    const problems = getRootProblems(selectReadiness(state));
     const tone = RESULT_TONES[getWorstResult(problems)];
     if (problems.length === 0) return { text: t('connection.summary.passing'), tone };
     if (state.device !== null && problems.every(({ id }) => id === 'device')) {

@@ -15,7 +15,7 @@ interface Remedy {
   consequence: string;
   /** What to do when no button can fix the problem by itself. */
   hint?: string;
-  action: FixAction;
+  action: FixAction | null;
   onPress: () => void;
 }
 
@@ -62,13 +62,13 @@ export function useProblemDescriber(): (problem: ReadinessCheck) => BannerProps 
       onPress: () => readiness.fixProblem(id),
       ...getRemedyOverrides(id),
     };
-    const label = t(`connection.actions.${action}`);
+    const label = action && t(`connection.actions.${action}`);
     return {
       title,
       message: hint ? `${consequence} ${hint}` : consequence,
       tone: RESULT_TONES[result],
       icon: CHECK_PRESENTATION[id].icon,
-      action: { label, accessibilityLabel: `${label}: ${title}`, onPress },
+      action: label ? { label, accessibilityLabel: `${label}: ${title}`, onPress } : undefined,
     };
   };
 }

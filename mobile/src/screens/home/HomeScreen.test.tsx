@@ -12,6 +12,12 @@ describe('protection status', () => {
     expect(getHeading('You’re protected')).toBeOnTheScreen();
   });
 
+  it('says partly protected when texts would carry no location', async () => {
+    await renderApp({ configurePhone: (phone) => phone.location.disableLocation() });
+
+    expect(getHeading('Partly protected')).toBeOnTheScreen();
+  });
+
   it('does not say protected without a contact', async () => {
     await renderApp({ contacts: [] });
 

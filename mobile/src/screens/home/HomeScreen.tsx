@@ -34,6 +34,7 @@ export function HomeScreen(): ReactElement {
     visibleHeight,
     fontScale,
     noticeCount: banners.length,
+    isTestScheduled: testStartsAt !== null,
   });
 
   return (

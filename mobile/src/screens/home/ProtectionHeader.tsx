@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { TitleBar } from '../../components/TitleBar';
+import type { Readiness } from '../../domain/evaluateReadiness';
 import { selectPresentedIncident } from '../../domain/incidentQueries';
 import type { ProtectionStatus } from '../../domain/readinessCheck';
+import { getWorstResult } from '../../domain/readinessProblems';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
 import { useIncidents } from '../../hooks/useIncidents';
@@ -14,8 +16,12 @@ import { getFirstName } from '../../i18n/formatters';
 import { selectReadiness } from '../../runtime/selectors';
 import type { Tone } from '../../theme/palettes';
 
-const STATUS_ICONS: Record<ProtectionStatus, { icon: IconName; tone: Tone }> = {
+/** `limited`: a contact would be texted, but another function, such as location, is lost. */
+type DisplayedStatus = ProtectionStatus | 'limited';
+
+const STATUS_ICONS: Record<DisplayedStatus, { icon: IconName; tone: Tone }> = {
   protected: { icon: 'shield', tone: 'success' },
+  limited: { icon: 'shield', tone: 'warning' },
   checking: { icon: 'loader', tone: 'neutral' },
   no_device: { icon: 'shield-off', tone: 'neutral' },
   bluetooth_unavailable: { icon: 'shield-off', tone: 'critical' },
@@ -24,9 +30,13 @@ const STATUS_ICONS: Record<ProtectionStatus, { icon: IconName; tone: Tone }> = {
   no_route: { icon: 'shield-off', tone: 'critical' },
 };
 
+function getDisplayedStatus({ status, problems }: Readiness): DisplayedStatus {
+  return status === 'protected' && getWorstResult(problems) === 'critical' ? 'limited' : status;
+}
+
 export function ProtectionHeader(): ReactElement {
   const { t } = useTranslation();
-  const status = useAppState((state) => selectReadiness(state).status);
+  const status = useAppState((state) => getDisplayedStatus(selectReadiness(state)));
   const name = useAppState((state) => getFirstName(state.profile?.driverName ?? ''));
   const isCovered = useIncidents((incidents) => selectPresentedIncident(incidents) !== null);
   const isFocused = useIsFocused();

@@ -27,3 +27,9 @@ it('puts the call button first at a font scale of 2', () => {
     isDeviceCardLeading: false,
   });
 });
+
+it('makes room for the scheduled test banner on a small phone', () => {
+  const layout = planHomeLayout({ ...SMALL_PHONE, noticeCount: 0, isTestScheduled: true });
+
+  expect(layout.isDeviceCardLeading).toBe(false);
+});

@@ -1,4 +1,5 @@
-/** Upper estimates in points at a font scale of 1, for the longer language. */
+/** Estimates in points at a font scale of 1. Measuring would move the button after first paint. */
+const TEST_BANNER_HEIGHT = 72;
 const HEADER_HEIGHT = 72;
 const NOTICE_HEIGHT = 104;
 const DEVICE_CARD_HEIGHT = 150;
@@ -11,6 +12,7 @@ interface HomeLayoutInput {
   visibleHeight: number;
   fontScale: number;
   noticeCount: number;
+  isTestScheduled?: boolean;
 }
 
 interface HomeLayout {
@@ -24,10 +26,12 @@ export function planHomeLayout({
   visibleHeight,
   fontScale,
   noticeCount,
+  isTestScheduled = false,
 }: HomeLayoutInput): HomeLayout {
   // Enlarged text has both taller lines and more of them.
   const textGrowth = Math.max(fontScale, 1) ** 2;
-  const freeHeight = Math.max(0, (visibleHeight - CALL_BUTTON_HEIGHT) / textGrowth - HEADER_HEIGHT);
+  const headerHeight = HEADER_HEIGHT + (isTestScheduled ? TEST_BANNER_HEIGHT : 0);
+  const freeHeight = Math.max(0, (visibleHeight - CALL_BUTTON_HEIGHT) / textGrowth - headerHeight);
   const leadingNoticeCount = Math.min(
     noticeCount,
     MAX_LEADING_NOTICE_COUNT,

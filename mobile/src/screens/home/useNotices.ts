@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BannerProps } from '../../components/Banner';
 import type { PermissionName } from '../../domain/phoneStatus';
 import type { ReadinessCheck } from '../../domain/readinessCheck';
-import { findCheckPermission, getFixableProblems } from '../../domain/readinessProblems';
+import { findCheckPermission, getRootProblems } from '../../domain/readinessProblems';
 import { useAppState } from '../../hooks/useAppState';
 import { formatList } from '../../i18n/formatters';
 import type { RootNavigation } from '../../navigation/types';
@@ -47,7 +47,7 @@ export function useNotices(): BannerProps[] {
   const navigation = useNavigation<RootNavigation>();
   const describeProblem = useProblemDescriber();
   const incidentNotice = useIncidentNotice();
-  const problems = getFixableProblems(useAppState(selectReadiness)).filter(needsNotice);
+  const problems = getRootProblems(useAppState(selectReadiness)).filter(needsNotice);
   const { isAbroad, callNumber } = useAppState(selectEmergencyNumbers);
 
   const notices = incidentNotice ? [incidentNotice] : [];

@@ -11,7 +11,7 @@ import { TONES, type Tone } from '../../theme/palettes';
 
 const REGULAR_SIZES = { disc: 148, ring: 28, mark: 44 };
 const COMPACT_SIZES = { disc: 80, ring: 10, mark: 30 };
-const RING_OPACITIES = [0.06, 0.1];
+const RING_OPACITIES = [0.45, 1];
 
 interface DeviceHeroProps {
   tone?: Tone;
@@ -27,7 +27,7 @@ export function DeviceHero({
 }: DeviceHeroProps): ReactElement {
   const { colors } = useTheme();
   const { disc, ring, mark } = useIsCompactLayout() ? COMPACT_SIZES : REGULAR_SIZES;
-  const { foreground } = TONES[tone];
+  const { foreground, background } = TONES[tone];
   const markStyle = {
     width: mark,
     height: mark,
@@ -38,7 +38,7 @@ export function DeviceHero({
     <Halos
       size={disc + 4 * ring}
       ringWidth={ring}
-      color={foreground}
+      color={background}
       opacities={RING_OPACITIES}
       isPulsing={isPulsing}
     >

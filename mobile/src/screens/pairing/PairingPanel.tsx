@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { usePairingState } from '../../hooks/usePairingState';
+import { SPACING } from '../../theme/metrics';
 import { DeviceHero } from './DeviceHero';
 import { PairedDeviceCard } from './PairedDeviceCard';
 import { PairingMessage } from './PairingMessage';
@@ -33,7 +35,7 @@ export function PairingPanel({ view }: { view: PairingView }): ReactElement {
   const { selectedDevice } = usePairingState();
   if (view === 'scanning') return <ScanResults />;
   return (
-    <>
+    <View style={styles.outcome}>
       <DeviceHero {...HERO_PROPS[view]} />
       <PairingMessage
         title={t(`pairing.views.${view}.title`, { name: selectedDevice?.name ?? '' })}
@@ -52,6 +54,10 @@ export function PairingPanel({ view }: { view: PairingView }): ReactElement {
           ))}
         </RowGroup>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
+});
