@@ -64,3 +64,14 @@ test('does not repeat the countdown after a gap of just under 5 minutes', async 
 
   expect(violations).toEqual([]);
 });
+
+test('ignores a repeat after 15 minutes when the clock has jumped a day forward', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 1300, type: 'change_clock', offsetMs: 90_000_000 },
+    { atMs: 2000, type: 'set_location', lat: 37.4221, lon: -122.0841, accuracyM: 8 },
+    { atMs: 909_000, ...CRASH },
+  ]);
+
+  expect(violations).toEqual([]);
+});

@@ -42,8 +42,13 @@ export async function shrinkSchedule(
   schedule: ScenarioFile,
   isFailing: (candidate: ScenarioFile) => Promise<boolean>,
 ): Promise<ScenarioFile> {
-  for (const candidate of listSmallerSchedules(schedule)) {
-    if (await isFailing(candidate)) return shrinkSchedule(candidate, isFailing);
+  let smallestSchedule = schedule;
+  // After a success the pass continues at the same index, because earlier candidates rarely fail.
+  for (let index = 0; ;) {
+    const candidate = [...listSmallerSchedules(smallestSchedule)][index];
+    if (!candidate) break;
+    if (await isFailing(candidate)) smallestSchedule = candidate;
+    else index += 1;
   }
-  return schedule;
+  return smallestSchedule === schedule ? schedule : shrinkSchedule(smallestSchedule, isFailing);
 }
