@@ -23,12 +23,10 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery = Celery(app.name, broker=settings.redis_url or "memory://localhost")
     # Other threads would otherwise get a default application, whose broker is AMQP on localhost.
     celery.set_default()
+    redis_options = {**REDIS_BROKER_OPTIONS, "global_keyprefix": f"{settings.queue_name}:"}
     celery.conf.update(
-        broker_transport_options=(
-            REDIS_BROKER_OPTIONS if settings.redis_url else MEMORY_BROKER_OPTIONS
-        ),
+        broker_transport_options=redis_options if settings.redis_url else MEMORY_BROKER_OPTIONS,
         broker_connection_max_retries=None,
-        task_default_queue=settings.queue_name,
         task_ignore_result=True,
         task_publish_retry=False,
         # Without Redis the worker runs inside gunicorn's gevent process.

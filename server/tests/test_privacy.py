@@ -1,5 +1,4 @@
 import hashlib
-from itertools import product
 
 import pytest
 
@@ -68,16 +67,20 @@ def test_delete_me_erases_the_bytes_from_the_sqlite_files(sqlite_client, smtp, t
     assert find_values(read_sqlite_files(tmp_path), values) == []
 
 
-def test_delete_me_erases_copies_left_by_sqlite_page_splits(sqlite_client, smtp, tmp_path):
-    smtp.stop()
-    clients = {f"driver-{index:02}": AppClient(sqlite_client.app) for index in range(40)}
-    for repeat_count, (marker, client) in product(range(5, 35, 6), clients.items()):
-        client.post_sms(incidentId=marker, text=marker * repeat_count)
+def test_delete_me_erases_copies_in_unallocated_sqlite_space(sqlite_client, tmp_path):
+    sqlite_client.post_sms()
+    # A page split leaves such a copy only occasionally. This leaves one every time.
+    with sqlite_client.app.app_context(), db.engine.connect() as connection:
+        connection.connection.executescript("""
+            PRAGMA secure_delete = OFF;
+            CREATE TABLE stale_copy AS SELECT * FROM messages;
+            DROP TABLE stale_copy;
+            PRAGMA secure_delete = ON;
+        """)
 
-    for marker, client in clients.items():
-        client.request("DELETE", "/me")
+    sqlite_client.request("DELETE", "/me")
 
-        assert find_values(read_sqlite_files(tmp_path), [marker]) == []
+    assert find_values(read_sqlite_files(tmp_path), ["incident-1"]) == []
 
 
 def test_database_error_is_logged_without_personal_data(app, client, caplog):
