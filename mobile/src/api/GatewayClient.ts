@@ -53,14 +53,20 @@ function assertStatus({ status, config }: AxiosResponse<unknown>, expectedStatus
 }
 
 export class GatewayClient {
+  private readonly openSmsRequests = new Set<Promise<unknown>>();
+
   constructor(private readonly adapters: Pick<Adapters, 'apiUrl' | 'httpClient' | 'clock'>) {}
 
   /** Never rejects: a timeout or network error is the result `no_result`. */
   async sendSms(token: string, request: Schemas['SmsRequest']): Promise<AttemptResult> {
+    const response = this.sendRequest(token, 'POST', '/sms', request);
+    this.openSmsRequests.add(response);
     try {
-      return toAttemptResult(await this.sendRequest(token, 'POST', '/sms', request));
+      return toAttemptResult(await response);
     } catch (error) {
       return { status: 'failed', reason: 'no_result', error: String(error) };
+    } finally {
+      this.openSmsRequests.delete(response);
     }
   }
 
@@ -70,12 +76,21 @@ export class GatewayClient {
     return gatewayCapabilitiesSchema.parse(response.data) satisfies Schemas['GatewayCapabilities'];
   }
 
-  async deleteInstallation(token: string): Promise<void> {
-    assertStatus(await this.sendRequest(token, 'DELETE', '/me'), 204);
+  deleteInstallation(token: string): Promise<void> {
+    return this.deleteRows(token, '/me');
   }
 
-  async deleteIncident(token: string, incidentId: string): Promise<void> {
-    assertStatus(await this.sendRequest(token, 'DELETE', `/incidents/${incidentId}`), 204);
+  deleteIncident(token: string, incidentId: string): Promise<void> {
+    return this.deleteRows(token, `/incidents/${incidentId}`);
+  }
+
+  /** An earlier `POST /sms` can reach the server after the deletion, which is then repeated. */
+  private async deleteRows(token: string, url: string): Promise<void> {
+    const earlierRequests = [...this.openSmsRequests];
+    assertStatus(await this.sendRequest(token, 'DELETE', url), 204);
+    if (earlierRequests.length === 0) return;
+    await Promise.allSettled(earlierRequests);
+    assertStatus(await this.sendRequest(token, 'DELETE', url), 204);
   }
 
   private async sendRequest(

@@ -118,11 +118,11 @@ export function isQueuedOnServer(
   deliveries: readonly Delivery[],
 ): boolean {
   if (!isPending(message) || message.gatewayAttemptCount === 0) return false;
-  const latestAnswer = deliveries.findLast(
+  const latestResponse = deliveries.findLast(
     ({ id, messageId, channel }) =>
       messageId === message.id &&
       channel === 'gateway_sms' &&
       id !== message.openAttempt?.deliveryId,
   );
-  return latestAnswer?.status === 'queued';
+  return latestResponse?.status === 'queued';
 }

@@ -98,6 +98,12 @@ describe('estimateEventTime', () => {
     );
   });
 
+  test('ignores a heartbeat from an earlier, shorter drive', () => {
+    expect(
+      estimateEventTime(900_000, { ...heartbeat, isFromCurrentConnection: false }, 33_000_000),
+    ).toBe(33_000_000);
+  });
+
   test('ignores a heartbeat from before a reboot', () => {
     expect(
       estimateEventTime(3000, { ...heartbeat, isFromCurrentConnection: false }, 1_009_000),

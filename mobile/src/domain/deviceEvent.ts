@@ -1,4 +1,4 @@
-import { DAY_MS, type Timestamp } from './time';
+import { DAY_MS, MINUTE_MS, type Timestamp } from './time';
 
 export type DeviceEventType = 'crash' | 'sos' | 'heartbeat';
 
@@ -34,6 +34,9 @@ const EVENT_TYPES: Partial<Record<number, DeviceEventType>> = {
 };
 
 export const DUPLICATE_WINDOW_MS = DAY_MS;
+
+/** The 10 minutes for which the device repeats a crash packet, and a margin. */
+export const PACKET_REPEAT_WINDOW_MS = 15 * MINUTE_MS;
 
 export function decodeDeviceEvent(packet: Uint8Array): DecodeResult {
   if (packet.length !== PACKET_LENGTH) {
@@ -86,7 +89,8 @@ export function estimateEventTime(
   if (heartbeat === null) return receivedAt;
   // Signed 32-bit subtraction stays correct when the uptime counter wraps after 49.7 days.
   const sinceHeartbeatMs = (uptimeMs - heartbeat.uptimeMs) | 0;
-  const hasRebooted = sinceHeartbeatMs < 0 && !heartbeat.isFromCurrentConnection;
-  if (hasRebooted || sinceHeartbeatMs < -DAY_MS) return receivedAt;
-  return Math.min(receivedAt, heartbeat.receivedAt + sinceHeartbeatMs);
+  const ageMs = Math.max(0, receivedAt - (heartbeat.receivedAt + sinceHeartbeatMs));
+  const hasRebooted =
+    !heartbeat.isFromCurrentConnection && (sinceHeartbeatMs < 0 || ageMs > PACKET_REPEAT_WINDOW_MS);
+  return hasRebooted || ageMs > DAY_MS ? receivedAt : receivedAt - ageMs;
 }

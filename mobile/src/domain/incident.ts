@@ -78,6 +78,8 @@ export interface IncidentRecord extends Incident {
 export interface IncidentSummary extends Incident {
   initialMessageCount: number;
   sentInitialMessageCount: number;
+  /** Whether an initial message may have been sent without being confirmed. */
+  hasUnconfirmedMessage: boolean;
   /** Whether a call was requested or a dialer opened. */
   hasStartedCall: boolean;
 }

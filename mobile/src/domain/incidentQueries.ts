@@ -48,6 +48,9 @@ export function summarizeIncident(record: IncidentRecord): IncidentSummary {
     ...record,
     initialMessageCount: initialMessages.length,
     sentInitialMessageCount: initialMessages.filter(isSent).length,
+    hasUnconfirmedMessage: initialMessages.some(
+      (message) => !isSent(message) && mayHaveBeenSent(message),
+    ),
     hasStartedCall: hasStartedCall(record),
   };
 }

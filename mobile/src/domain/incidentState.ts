@@ -1,12 +1,13 @@
 import type { IncidentPhase, IncidentRecord, IncidentState } from './incident';
-import {
-  getInitialMessages,
-  hasPendingMessages,
-  hasStartedCall,
-  isInCountdown,
-} from './incidentQueries';
+import { getInitialMessages, hasStartedCall, isInCountdown } from './incidentQueries';
 import { getTrackingEndsAt } from './locationTracking';
-import { isPending, isSent, type MessageStatus, type OutgoingMessage } from './outgoingMessage';
+import {
+  isPending,
+  isRetrying,
+  isSent,
+  type MessageStatus,
+  type OutgoingMessage,
+} from './outgoingMessage';
 import type { Timestamp } from './time';
 
 /** After the countdown, the state follows from the initial messages and, for an SOS, the call. */
@@ -24,7 +25,7 @@ export function deriveIncidentState(incident: IncidentRecord, now: Timestamp): I
 }
 
 export function deriveIncidentPhase(incident: IncidentRecord, now: Timestamp): IncidentPhase {
-  if (isInCountdown(incident) || hasPendingMessages(incident)) return 'active';
+  if (isInCountdown(incident) || incident.messages.some(isRetrying)) return 'active';
   if (incident.phase !== 'active') return incident.phase;
   return now < getTrackingEndsAt(incident) ? 'active' : 'idle';
 }

@@ -6,11 +6,11 @@ import {
   selectLocation,
   type LocationFix,
 } from './location';
-import { isPending } from './outgoingMessage';
+import { isRetrying } from './outgoingMessage';
 import { MINUTE_MS, SECOND_MS, type Timestamp } from './time';
 
 export const MOVEMENT_TRACKING_MS = 15 * MINUTE_MS;
-const BETTER_FIX_TRACKING_MS = 30 * MINUTE_MS;
+export const BETTER_FIX_TRACKING_MS = 30 * MINUTE_MS;
 
 /** Below this speed a GPS heading is noise. */
 const MIN_HEADING_SPEED_MPS = 2;
@@ -39,7 +39,7 @@ export function getLocationIntervalMs(incident: IncidentRecord, now: Timestamp):
   if (incident.phase === 'active' && now < getTrackingEndsAt(incident)) {
     return now < incident.deadlineAt ? 2 * SECOND_MS : 10 * SECOND_MS;
   }
-  return getInitialMessages(incident).some(isPending) ? MINUTE_MS : null;
+  return getInitialMessages(incident).some(isRetrying) ? MINUTE_MS : null;
 }
 
 function getHeadingChanges(incident: IncidentRecord, fix: LocationFix): Partial<IncidentRecord> {

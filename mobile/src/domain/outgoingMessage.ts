@@ -116,6 +116,11 @@ export function isPending(message: OutgoingMessage): boolean {
   return message.status === 'pending';
 }
 
+/** False for a pending message that the server rejected and that waits for the SMS permission. */
+export function isRetrying(message: OutgoingMessage): boolean {
+  return isPending(message) && !(message.isGatewayRejected && message.nextAttemptAt === null);
+}
+
 export function isSent(message: OutgoingMessage): boolean {
   return message.status === 'sent' || message.status === 'delivered';
 }

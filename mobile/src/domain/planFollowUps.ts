@@ -7,7 +7,7 @@ import {
   PRECISE_FIX_MAX_ACCURACY_M,
   type LocationFix,
 } from './location';
-import { MOVEMENT_TRACKING_MS } from './locationTracking';
+import { BETTER_FIX_TRACKING_MS, MOVEMENT_TRACKING_MS } from './locationTracking';
 import {
   isSent,
   type LocationUpdateReason,
@@ -22,6 +22,11 @@ const MIN_MOVEMENT_M = 200;
 const MAX_MOVEMENT_UPDATE_COUNT = 3;
 const MOVEMENT_UPDATE_INTERVAL_MS = 2 * MINUTE_MS;
 
+/** An unsent alert keeps the phone locating for longer, but only that alert may report the result. */
+function isFromTrackingPeriod(fix: LocationFix, { appReceivedAt }: IncidentRecord): boolean {
+  return fix.timestamp <= appReceivedAt + BETTER_FIX_TRACKING_MS;
+}
+
 function listSupplementKinds(
   incident: IncidentRecord,
   initial: OutgoingMessage,
@@ -32,7 +37,11 @@ function listSupplementKinds(
     return isCrash && hasCrashDetails(profile, incident.headingDeg) ? ['crash_details'] : [];
   }
   const kinds: MessageKind[] = isCrash ? ['contact_instructions'] : [];
-  return incident.latestFix === null ? kinds : [...kinds, 'location_link'];
+  const { latestFix } = incident;
+  const hasLink =
+    latestFix !== null &&
+    (initial.reportedFix !== null || isFromTrackingPeriod(latestFix, incident));
+  return hasLink ? [...kinds, 'location_link'] : kinds;
 }
 
 /** An imprecise position is corrected by a precise fix, and once by one that halves the radius. */
@@ -69,6 +78,9 @@ function findUpdateReason(
   const latestReport = updates.at(-1) ?? initial;
   if (!isSent(latestReport)) return null;
   if (latestFix === null || getLocationQuality(latestFix, appReceivedAt) !== 'fresh') return null;
+  // A late alert whose text was already fixed still needs the position that it could not carry.
+  const wasKnownAtSending = latestFix.timestamp <= (latestReport.sentAt ?? 0);
+  if (!isFromTrackingPeriod(latestFix, incident) && !wasKnownAtSending) return null;
 
   const { reportedFix } = latestReport;
   if (reportedFix === null || getLocationQuality(reportedFix, appReceivedAt) !== 'fresh') {

@@ -17,7 +17,7 @@ export interface BackgroundExecution {
    */
   startMonitoring(notification: MonitoringNotification): Promise<void>;
   stopMonitoring(): Promise<void>;
-  /** Keeps the process and its timers running during an incident. */
+  /** Keeps the process and its timers running during an incident. Does nothing while it runs. */
   startIncidentTask(notification: ServiceNotification): Promise<void>;
   stopIncidentTask(): Promise<void>;
   /** iOS is about to suspend the app. The incident task has ended and can be started again. */

@@ -3,15 +3,15 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { EMPTY_JOURNAL, type AlertJournal } from '../domain/alertJournal';
 import type { Delivery } from '../domain/delivery';
+import { PACKET_REPEAT_WINDOW_MS } from '../domain/deviceEvent';
 import type { IncidentRecord } from '../domain/incident';
+import { hasPendingMessages } from '../domain/incidentQueries';
 import { deriveIncidentPhase, deriveIncidentState } from '../domain/incidentState';
 import { createMessage, type MessageDraft, type OutgoingMessage } from '../domain/outgoingMessage';
-import { MINUTE_MS, type Timestamp } from '../domain/time';
+import { shiftTimestamps } from '../domain/shiftTimestamps';
+import type { Timestamp } from '../domain/time';
 import type { RandomSource } from '../interfaces/RandomSource';
 import type { SteadyClock } from './support/SteadyClock';
-
-/** The device repeats a crash packet for 10 minutes. */
-const PACKET_REPEAT_WINDOW_MS = 15 * MINUTE_MS;
 
 interface IncidentStoreState {
   incidents: IncidentRecord[];
@@ -66,11 +66,18 @@ export class IncidentStore {
   /** Whether a jump in time could move a deadline or defeat packet deduplication. */
   hasRunningDeadlines(now: Timestamp): boolean {
     return (
-      this.listIncidents().some(({ phase }) => phase === 'active') ||
+      this.listIncidents().some(
+        (incident) => incident.phase === 'active' || hasPendingMessages(incident),
+      ) ||
       this.getJournal().handledEvents.some(
         ({ receivedAt }) => Math.abs(now - receivedAt) < PACKET_REPEAT_WINDOW_MS,
       )
     );
+  }
+
+  /** Runs every `Reconciler` after a change outside this store, such as the passing of time. */
+  notifySubscribers(): void {
+    this.store.setState({});
   }
 
   addIncident(incident: IncidentRecord): void {
@@ -122,6 +129,11 @@ export class IncidentStore {
     this.updateIncident(incidentId, ({ deliveries }) => ({
       deliveries: updateRow(deliveries, id, changes),
     }));
+  }
+
+  /** Keeps the age of each journal entry when the time base jumps. */
+  shiftJournal(offsetMs: number): void {
+    this.updateJournal((journal) => shiftTimestamps(journal, offsetMs));
   }
 
   updateJournal(changes: Changes<AlertJournal>): void {

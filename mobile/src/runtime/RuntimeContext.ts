@@ -26,8 +26,10 @@ export interface RuntimeContext {
 
 export function createRuntimeContext(adapters: Adapters): RuntimeContext {
   const appStore = createStore(() => createInitialAppState(adapters.phone.getRegionInfo()));
-  const clock: SteadyClock = new SteadyClock(adapters.clock, (now) =>
-    incidents.hasRunningDeadlines(now),
+  const clock: SteadyClock = new SteadyClock(
+    adapters.clock,
+    (now) => incidents.hasRunningDeadlines(now),
+    (offsetMs) => incidents.shiftJournal(offsetMs),
   );
   const incidents = new IncidentStore(clock, adapters.random);
 

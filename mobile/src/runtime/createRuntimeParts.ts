@@ -1,6 +1,7 @@
 import { AlarmController } from './alert/AlarmController';
 import { AlertStopper } from './alert/AlertStopper';
 import { CrashCountdown } from './alert/CrashCountdown';
+import { EarlyIncidentMerger } from './alert/EarlyIncidentMerger';
 import { IncidentLifecycle } from './alert/IncidentLifecycle';
 import { IncidentResumer } from './alert/IncidentResumer';
 import { OutcomeAnnouncer } from './alert/OutcomeAnnouncer';
@@ -55,10 +56,12 @@ export function createRuntimeParts(context: RuntimeContext): RuntimeParts {
   const stopper = new AlertStopper(context, serverEraser);
   const readiness = new ReadinessMonitor(context, token);
 
-  // These react to each change of an incident, in this order: the process is kept alive first,
-  // an expired incident ends before the queue sees it, and texts go out before anything is written.
+  // These react to each change of an incident, in this order: the process is kept alive first, the
+  // queue sees no expired or long-suspended incident, and texts go out before anything is written.
   const background = new BackgroundCoordinator(context, readiness);
   const countdown = new CrashCountdown(context, stopper);
+  const testAlert = new TestAlert(context, countdown, readiness);
+  const resumer = new IncidentResumer(context, countdown, stopper, testAlert);
   new IncidentLifecycle(context);
   new LocationResolver(context);
   const queue = new DeliveryQueue(context, token);
@@ -72,25 +75,27 @@ export function createRuntimeParts(context: RuntimeContext): RuntimeParts {
 
   const callPlacer = new CallPlacer(context);
   const sosHandler = new SosHandler(context, callPlacer);
-  const testAlert = new TestAlert(context, countdown, readiness);
   const packetHandler = new PacketHandler(context, countdown, sosHandler, testAlert);
   const connection = new DeviceConnection(context, packetHandler);
   new DisconnectNotifier(context);
   new RecentFixTracker(context);
   persistDeviceStatus(context);
 
-  const resumer = new IncidentResumer(context, countdown, stopper, testAlert);
-  const loader = new StorageLoader(context, token, serverEraser, (stored) => {
+  const merger = new EarlyIncidentMerger(context, stopper, sosHandler);
+  const dataEraser = new DataEraser(context, token, serverEraser);
+  const loader = new StorageLoader(context, token, serverEraser, dataEraser, (stored) => {
+    const earlyIncidents = context.incidents.listIncidents();
     writer.markSaved(stored.incidents);
     announcer.markAnnounced(stored.incidents);
-    resumer.resumeOpenIncidents(stored);
+    const storedJournal = resumer.resumeOpenIncidents(stored);
+    for (const incident of earlyIncidents) merger.mergeIncident(incident, storedJournal);
   });
 
   return {
     background,
     callPlacer,
     countdown,
-    dataEraser: new DataEraser(context, token, loader, serverEraser),
+    dataEraser,
     emergencyCaller: new EmergencyCaller(context, callPlacer, countdown, testAlert),
     history: new IncidentHistory(context, stopper, serverEraser),
     loader,

@@ -30,7 +30,6 @@ export function observeSystemEvents(context: RuntimeContext, parts: RuntimeParts
   });
 
   adapters.background.observeExpiration(() => {
-    parts.background.handleExpiration();
     parts.countdown.dispatchAlert();
     parts.queue.flushMessages();
   });

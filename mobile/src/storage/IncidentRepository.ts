@@ -1,4 +1,17 @@
-import { and, desc, eq, getTableColumns, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { Incident, IncidentRecord, IncidentSummary } from '../domain/incident';
 import { INITIAL_MESSAGE_KINDS } from '../domain/outgoingMessage';
@@ -53,6 +66,11 @@ export class IncidentRepository {
       inArray(messages.kind, INITIAL_MESSAGE_KINDS),
     );
     const isSentInitial = and(isInitial, inArray(messages.status, ['sent', 'delivered']));
+    const isUnconfirmedInitial = and(
+      isInitial,
+      isNull(messages.sentAt),
+      or(gt(messages.unconfirmedAttemptCount, 0), isNotNull(messages.composerOpenedAt)),
+    );
     const isStartedCall = and(
       eq(deliveries.incidentId, incidents.id),
       eq(deliveries.channel, 'call'),
@@ -63,6 +81,9 @@ export class IncidentRepository {
         ...getTableColumns(incidents),
         initialMessageCount: this.database.$count(messages, isInitial),
         sentInitialMessageCount: this.database.$count(messages, isSentInitial),
+        hasUnconfirmedMessage: this.database
+          .$count(messages, isUnconfirmedInitial)
+          .mapWith(Boolean),
         hasStartedCall: this.database.$count(deliveries, isStartedCall).mapWith(Boolean),
       })
       .from(incidents)

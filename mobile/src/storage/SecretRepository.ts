@@ -11,6 +11,8 @@ const secretsSchema = z.object({
   device: pairedDeviceSchema.nullable(),
   /** Tokens of erased installations whose `DELETE /me` has not succeeded yet. */
   retiredTokens: z.array(z.string()).nullable(),
+  /** Set while "Delete all my data" has yet to erase the database. */
+  isErasurePending: z.literal(true).nullable(),
 });
 
 export type Secrets = z.infer<typeof secretsSchema>;

@@ -1,3 +1,4 @@
+import { overrideMethods, waitForDelay } from '../../../test/adapterOverrides';
 import { JON_NUMBER, MAYA_NUMBER, SAMPLE_POSITION } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { findAttempts, getNumbers } from '../../../test/smsQueries';
@@ -112,4 +113,28 @@ test('sends no location update after a retraction', async () => {
   await advanceTime(120_000);
 
   expect(findAttempts(phone, /Location update/)).toEqual([]);
+});
+
+test('erases a text whose request reached the server after the first deletion', async () => {
+  const { runtime, phone, advanceTime, getLatestIncident } = await createTestRuntime({
+    platform: 'ios',
+    wrapAdapters: (adapters) => ({
+      ...adapters,
+      httpClient: overrideMethods(adapters.httpClient, {
+        request: async (config) => {
+          if (config.method === 'POST') await waitForDelay(adapters, 4000);
+          return adapters.httpClient.request(config);
+        },
+      }),
+    }),
+  });
+  phone.gateway.setMode('queued');
+  phone.device.sendCrash();
+  await advanceTime(22_000);
+
+  runtime.alerts.stopRetries(getLatestIncident().id);
+  await advanceTime(10_000);
+
+  expect(phone.smsAttempts).toHaveLength(3);
+  expect(phone.gateway.messages).toEqual([]);
 });

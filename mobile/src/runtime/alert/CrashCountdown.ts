@@ -17,7 +17,6 @@ import { getTestResultChanges } from './testResult';
 export class CrashCountdown {
   private readonly cancelHold: HoldTimer;
   private readonly sendHold: HoldTimer;
-  private readonly reconciler: Reconciler;
 
   constructor(
     private readonly context: RuntimeContext,
@@ -25,9 +24,7 @@ export class CrashCountdown {
   ) {
     this.cancelHold = new HoldTimer(context.clock, CANCEL_HOLD_MS);
     this.sendHold = new HoldTimer(context.clock, SEND_HOLD_MS);
-    this.reconciler = new Reconciler(context, 'run countdown', (now) =>
-      this.dispatchDueIncidents(now),
-    );
+    new Reconciler(context, 'run countdown', (now) => this.dispatchDueIncidents(now));
   }
 
   get isRunning(): boolean {
@@ -71,7 +68,8 @@ export class CrashCountdown {
 
   releaseCancelHold(): void {
     this.cancelHold.releaseHold();
-    this.reconciler.runNow();
+    this.dispatchDueIncidents(this.context.clock.getTime());
+    this.context.incidents.notifySubscribers();
   }
 
   startSendHold(): void {
@@ -82,17 +80,14 @@ export class CrashCountdown {
     this.sendHold.releaseHold();
   }
 
-  abortHolds(): void {
-    this.cancelHold.abortHold();
-    this.sendHold.abortHold();
+  cancelAlert(): void {
+    for (const incident of this.listCountdowns()) this.cancelIncident(incident);
   }
 
-  cancelAlert(): void {
+  cancelIncident(incident: IncidentRecord): void {
     this.abortHolds();
-    for (const incident of this.listCountdowns()) {
-      if (incident.type === 'test') this.recordTestResult(incident);
-      this.stopper.cancelCountdown(incident);
-    }
+    if (incident.type === 'test') this.recordTestResult(incident);
+    this.stopper.cancelCountdown(incident);
   }
 
   dispatchAlert(): void {
@@ -110,13 +105,19 @@ export class CrashCountdown {
   }
 
   private dispatchIncident(incident: IncidentRecord): void {
+    const { appStore, incidents } = this.context;
     if (incident.type === 'test') {
       this.recordTestResult(incident);
-    } else {
-      const recipients = selectCrashRecipients(this.context.appStore.getState());
-      enqueueInitialMessages(this.context, incident.id, 'crash_alert', recipients);
+      incidents.updateIncident(incident.id, { state: 'received' });
+      return;
     }
-    this.context.incidents.updateIncident(incident.id, { state: 'sending' });
+    enqueueInitialMessages(
+      this.context,
+      incident.id,
+      'crash_alert',
+      selectCrashRecipients(appStore.getState()),
+    );
+    incidents.updateIncident(incident.id, { state: 'sending' });
   }
 
   private recordTestResult(incident: IncidentRecord): void {
@@ -135,6 +136,11 @@ export class CrashCountdown {
       countdownEndsAt: startedAt + cancelWindowSec * SECOND_MS,
       deadlineAt: startedAt + DISPATCH_DEADLINE_MS,
     };
+  }
+
+  private abortHolds(): void {
+    this.cancelHold.abortHold();
+    this.sendHold.abortHold();
   }
 
   private listCountdowns(): IncidentRecord[] {

@@ -1,3 +1,4 @@
+import { DUPLICATE_WINDOW_MS } from '../../domain/deviceEvent';
 import { INCIDENT_LIFETIME_MS, type IncidentRecord } from '../../domain/incident';
 import { getExpiryChanges } from '../../domain/incidentState';
 import { getTrackingEndsAt } from '../../domain/locationTracking';
@@ -14,6 +15,16 @@ export class IncidentLifecycle {
         .filter(({ phase }) => phase !== 'archived')
         .flatMap((incident) => this.advanceIncident(incident, now)),
     );
+    new Reconciler(context, 'prune handled events', (now) => this.pruneHandledEvents(now));
+  }
+
+  private pruneHandledEvents(now: Timestamp): void {
+    const { handledEvents } = this.context.incidents.getJournal();
+    const recentEvents = handledEvents.filter(
+      ({ receivedAt }) => now - receivedAt < DUPLICATE_WINDOW_MS,
+    );
+    if (recentEvents.length < handledEvents.length)
+      this.context.incidents.updateJournal({ handledEvents: recentEvents });
   }
 
   private advanceIncident(incident: IncidentRecord, now: Timestamp): Timestamp[] {

@@ -1,3 +1,4 @@
+import { Suspension } from '../../../test/adapterOverrides';
 import { JON_NUMBER, MAYA_NUMBER } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { CRASH_ALERT, findAttempts, getNumbers, getTimes } from '../../../test/smsQueries';
@@ -186,5 +187,36 @@ describe('with failing storage', () => {
     await advanceTime(60_000);
 
     expect(phone.smsAttempts).toEqual([]);
+  });
+});
+
+describe('after a suspension with unsent texts', () => {
+  async function suspendFor(durationMs) {
+    const suspension = new Suspension();
+    const { phone, advanceTime } = await createTestRuntime({
+      platform: 'ios',
+      wrapAdapters: suspension.wrapAdapters,
+    });
+    phone.gateway.setMode('error');
+    phone.device.sendCrash();
+    phone.device.setAvailable(false);
+    await advanceTime(35_000);
+    suspension.suspendApp();
+    phone.location.loseSignal();
+    await advanceTime(durationMs);
+    phone.gateway.setMode('ok');
+    suspension.resumeApp();
+    await advanceTime(30_000);
+    return phone;
+  }
+
+  test('repeats the countdown first', async () => {
+    const phone = await suspendFor(3 * HOUR_MS);
+
+    expect(listSentAlerts(phone)[0].atMs).toBe(35_000 + 3 * HOUR_MS + 20_000);
+  });
+
+  test('sends nothing once the incident has expired', async () => {
+    expect(listSentAlerts(await suspendFor(DAY_MS))).toEqual([]);
   });
 });

@@ -78,3 +78,13 @@ test('opens the delivery status when the outcome notification is tapped', async 
 
   expect(getLatestIncident().isDismissed).toBe(false);
 });
+
+test('keeps the notification of an alert that expired unsent', async () => {
+  const { phone, advanceTime, restartProcess } = await createTestRuntime();
+  phone.device.sendCrash();
+  await advanceTime(2000);
+
+  await restartProcess(25 * 3_600_000);
+
+  expect(phone.notifier.visible).toMatchObject([{ title: 'Alert couldn’t be sent' }]);
+});

@@ -45,6 +45,8 @@ function getNotificationId(incidentId: string): string {
 /** Tells the driver how an alert ended, by notification and speech. */
 export class OutcomeAnnouncer {
   private readonly announcedOutcomes = new Map<string, Outcome>();
+  /** An expired incident leaves the store like a deleted one, but keeps its notification. */
+  private readonly expiredIds = new Set<string>();
 
   constructor(private readonly context: RuntimeContext) {
     new Reconciler(context, 'announce outcomes', (now) => this.announceChanges(now));
@@ -63,9 +65,11 @@ export class OutcomeAnnouncer {
     for (const incidentId of this.announcedOutcomes.keys()) {
       if (incidents.findIncident(incidentId)) continue;
       this.announcedOutcomes.delete(incidentId);
+      if (this.expiredIds.delete(incidentId)) continue;
       removeNotification(this.context, getNotificationId(incidentId));
     }
     for (const incident of incidents.listIncidents()) {
+      if (incident.phase === 'archived') this.expiredIds.add(incident.id);
       const outcome = getOutcome(incident);
       const announced = this.announcedOutcomes.get(incident.id);
       if (outcome === announced || (announced === 'retrying' && isOutcomeChanging(incident)))

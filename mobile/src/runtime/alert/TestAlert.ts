@@ -41,13 +41,10 @@ export class TestAlert {
 
   /** Ends a scheduled or running test and closes its screen, because a real incident starts. */
   endTest(): void {
-    const { incidents, clock } = this.context;
+    const { incidents } = this.context;
     this.cancelScheduledTest();
     for (const test of incidents.listIncidents().filter(({ type }) => type === 'test')) {
-      if (isInCountdown(test)) {
-        this.countdown.abortHolds();
-        incidents.updateIncident(test.id, { state: 'cancelled', cancelledAt: clock.getTime() });
-      }
+      if (isInCountdown(test)) this.countdown.cancelIncident(test);
       incidents.updateIncident(test.id, { isDismissed: true });
     }
   }

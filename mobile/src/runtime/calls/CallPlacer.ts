@@ -4,7 +4,7 @@ import type { RuntimeContext } from '../RuntimeContext';
 import { runDetached } from '../support/async';
 import { removeNotification, showNotification } from '../support/notifications';
 
-const NOTIFICATION_ID = 'sos-call';
+export const CALL_NOTIFICATION_ID = 'sos-call';
 
 /** Starts a call in the most direct way that the platform allows, and records each attempt. */
 export class CallPlacer {
@@ -29,7 +29,7 @@ export class CallPlacer {
     }
     if (adapters.phone.isInForeground()) {
       await this.attemptCall(incidentId, recipient, 'dialer');
-      removeNotification(this.context, NOTIFICATION_ID);
+      removeNotification(this.context, CALL_NOTIFICATION_ID);
       return;
     }
     const deliveryId = this.recordCall(incidentId, recipient, 'dialer');
@@ -40,7 +40,7 @@ export class CallPlacer {
       'the dialer needs a foreground app',
     );
     showNotification(this.context, {
-      id: NOTIFICATION_ID,
+      id: CALL_NOTIFICATION_ID,
       priority: 'urgent',
       title: i18n.t('notifications.sosCall.title', { name: recipient.name ?? recipient.number }),
       body: i18n.t('notifications.sosCall.body'),

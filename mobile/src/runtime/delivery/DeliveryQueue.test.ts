@@ -271,3 +271,24 @@ test('accepts a native confirmation that arrives after the failover delay', asyn
 
   expect(listAlerts({ channel: 'native_sms' })).toHaveLength(1);
 });
+
+test('does not repeat a native send early because an older attempt fails late', async () => {
+  const { phone, advanceTime, listAlerts } = await startCrash({ contacts: [] });
+  phone.smsSender.responseDelayMs = 32_000;
+  phone.smsSender.setMode('error');
+  await advanceTime(21_000);
+
+  phone.smsSender.setMode('ok');
+  await advanceTime(120_000);
+
+  expect(getTimes(listAlerts())).toEqual([20_000, 50_000]);
+});
+
+test('skips the gateway on Android for a number that the server does not text', async () => {
+  const { phone, advanceTime, listAlerts } = await startCrash();
+  phone.smsSender.setMode('error');
+
+  await advanceTime(25_000);
+
+  expect(getNumbers(listAlerts({ channel: 'gateway_sms' }))).toEqual([MAYA_NUMBER, JON_NUMBER]);
+});

@@ -28,7 +28,6 @@ const LOCATION_WAIT_MS = 3 * SECOND_MS;
 export class DeliveryQueue {
   private readonly native: NativeSmsChannel | null;
   private readonly gateway: GatewayChannel;
-  private readonly reconciler: Reconciler;
   private locationWaitSkippedIds: string[] = [];
 
   constructor(
@@ -38,11 +37,11 @@ export class DeliveryQueue {
     const { smsSender } = context.adapters;
     this.native = smsSender && new NativeSmsChannel(context, smsSender);
     this.gateway = new GatewayChannel(context, token);
-    this.reconciler = new Reconciler(context, 'send messages', (now) => this.processQueue(now));
+    new Reconciler(context, 'send messages', (now) => this.processQueue(now));
     observeChanges(
       context.appStore,
       ({ isOnline, phoneStatus }) => [isOnline, phoneStatus?.permissions.sms],
-      () => this.reconciler.scheduleRun(),
+      () => context.incidents.notifySubscribers(),
     );
   }
 
@@ -52,13 +51,13 @@ export class DeliveryQueue {
     for (const { message } of listPendingMessages(incidents.listIncidents())) {
       incidents.updateMessage(message, getImmediateRetryChanges(message, clock.getTime()));
     }
-    this.reconciler.scheduleRun();
+    incidents.notifySubscribers();
   }
 
   /** Submits the current incidents' messages now, without waiting for a fix. */
   flushMessages(): void {
     this.locationWaitSkippedIds = this.context.incidents.listIncidents().map(({ id }) => id);
-    this.reconciler.runNow();
+    this.context.incidents.notifySubscribers();
   }
 
   private processQueue(now: Timestamp): Timestamp[] {
@@ -87,10 +86,12 @@ export class DeliveryQueue {
       return null;
     }
     const nextAttemptAt = plan?.at ?? null;
+    // On Android the SMS permission can still be granted, so a rejection is final only on iOS.
+    const isRejected = message.isGatewayRejected && this.context.adapters.smsSender === null;
     this.context.incidents.updateMessage(message, {
       nextAttemptAt,
       needsManualSend: native === null && this.needsComposer(entry, now),
-      status: this.native === null && message.isGatewayRejected ? 'rejected' : 'pending',
+      status: isRejected ? 'rejected' : 'pending',
     });
     return nextAttemptAt;
   }

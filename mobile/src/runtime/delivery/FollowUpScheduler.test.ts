@@ -177,3 +177,23 @@ describe('location updates', () => {
     expect(findAttempts(phone, LOCATION_UPDATE)).toEqual([]);
   });
 });
+
+test("an SOS's follow-ups leave the SMS limit to a crash that is counting down", async () => {
+  const { phone, advanceTime } = await startCrash(MULTIPART_DRIVER);
+
+  phone.device.sendSos();
+  await advanceTime(MINUTE_MS);
+
+  expect(findAttempts(phone, CRASH_ALERT, { channel: 'native_sms', atMs: 20_000 })).toHaveLength(6);
+});
+
+test("does not tell contacts a later position that only another recipient's unsent alert needs", async () => {
+  const { phone, advanceTime } = await startCrash({ position: null });
+  phone.smsSender.setMode('error', '911');
+  await advanceTime(31 * MINUTE_MS);
+
+  phone.location.setPosition(SAMPLE_POSITION);
+  await advanceTime(3 * MINUTE_MS);
+
+  expect(findAttempts(phone, /37\.42210/, { to: MAYA_NUMBER })).toEqual([]);
+});

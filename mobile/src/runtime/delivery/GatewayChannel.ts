@@ -1,5 +1,6 @@
 import type { AttemptResult } from '../../domain/delivery';
 import type { QueueEntry } from '../../domain/pendingMessages';
+import { canGatewayReach } from '../../domain/route';
 import type { InstallToken } from '../persistence/InstallToken';
 import type { RuntimeContext } from '../RuntimeContext';
 import { recordResult, recordSubmission } from './attemptLog';
@@ -17,12 +18,17 @@ export class GatewayChannel {
     private readonly token: InstallToken,
   ) {}
 
-  /** As the only channel it stays available offline, so that each skipped attempt is logged. */
-  isAvailable({ incident }: QueueEntry, isOnlyChannel: boolean): boolean {
-    const { appStore, incidents } = this.context;
+  isAvailable({ incident, message }: QueueEntry, isOnlyChannel: boolean): boolean {
+    const { isOnline, gatewayCapabilities } = this.context.appStore.getState();
     // A retraction waits for the deletion of the incident's queued texts, which would erase it too.
-    if (incidents.getJournal().serverDeletionIds.includes(incident.id)) return false;
-    return appStore.getState().isOnline || isOnlyChannel;
+    if (this.context.incidents.getJournal().serverDeletionIds.includes(incident.id)) return false;
+    // As the only channel it is always tried, so that each failure is logged.
+    if (isOnlyChannel) return true;
+    // A request that cannot succeed can still time out, which fixes the text for the native attempts too.
+    const isExcluded =
+      gatewayCapabilities !== null &&
+      !canGatewayReach(message.recipient.number, gatewayCapabilities);
+    return isOnline && !isExcluded;
   }
 
   async submitMessage(entry: QueueEntry): Promise<void> {

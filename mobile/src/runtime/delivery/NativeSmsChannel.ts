@@ -1,4 +1,5 @@
 import { getNativeRetryChanges, type Attempt } from '../../domain/attempt';
+import { isInCountdown } from '../../domain/incidentQueries';
 import { isInitialMessage, isSupplement, type OutgoingMessage } from '../../domain/outgoingMessage';
 import { listPendingMessages, type QueueEntry } from '../../domain/pendingMessages';
 import { FAILOVER_DELAY_MS, getRetryIntervalMs } from '../../domain/planNextAttempt';
@@ -57,6 +58,7 @@ export class NativeSmsChannel {
 
   async submitMessage(entry: QueueEntry): Promise<void> {
     const { message } = entry;
+    const attemptNumber = message.nativeAttemptCount + 1;
     const attempt = recordSubmission(this.context, entry, 'native_sms');
     this.rateLimiter.recordSubmission({
       at: attempt.submittedAt,
@@ -72,11 +74,14 @@ export class NativeSmsChannel {
     recordResult(this.context, message, attempt, result);
     if (result.status === 'failed') {
       this.context.incidents.updateMessage(message, (current) =>
-        getNativeRetryChanges(current, attempt, simIds, simId),
+        // A late failure must not shorten the delay of a newer attempt that has no result yet.
+        current.nativeAttemptCount === attemptNumber
+          ? getNativeRetryChanges(current, attempt, simIds, simId)
+          : {},
       );
     }
     if (result.status === 'failed' && result.reason === 'no_service') {
-      this.scheduleProbe(attempt, message.nativeAttemptCount + 1 < simIds.length);
+      this.scheduleProbe(attempt, attemptNumber < simIds.length);
     } else {
       this.restoreService(simId, message);
     }
@@ -130,6 +135,8 @@ export class NativeSmsChannel {
 
   /** The parts that unsent initial messages may need in the next minute, which no follow-up may use. */
   private countReservedParts(now: Timestamp): number {
+    const countdowns = this.context.incidents.listIncidents().filter(isInCountdown);
+    if (countdowns.some(({ type }) => type === 'crash')) return Infinity;
     return this.listPending()
       .filter(({ message }) => isInitialMessage(message))
       .map((entry) => this.countParts(entry) * (MINUTE_MS / getRetryIntervalMs(entry.message, now)))

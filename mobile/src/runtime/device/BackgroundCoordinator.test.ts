@@ -69,3 +69,26 @@ test('starts the incident task again for a new incident after iOS ended it', asy
 
   expect(phone.background.incidentNotification).not.toBeNull();
 });
+
+test('releases the incident task for a text that only waits for the SMS permission', async () => {
+  const { phone, advanceTime } = await createTestRuntime();
+  phone.system.setPermission('sms', 'denied');
+
+  phone.device.sendCrash();
+  await advanceTime(15 * MINUTE_MS);
+
+  expect(phone.background.incidentNotification).toBeNull();
+});
+
+test('starts a refused incident task when the app comes to the foreground', async () => {
+  const { phone, advanceTime } = await createTestRuntime();
+  phone.system.setForeground(false);
+  phone.background.canStart = false;
+  phone.device.sendCrash();
+  await advanceTime(1000);
+
+  phone.background.canStart = true;
+  phone.system.setForeground(true);
+
+  expect(phone.background.incidentNotification).not.toBeNull();
+});

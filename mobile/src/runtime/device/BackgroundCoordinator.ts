@@ -7,21 +7,18 @@ import { Reconciler } from '../support/Reconciler';
 
 /** Runs the monitoring service while a device is paired, and the incident task during an incident. */
 export class BackgroundCoordinator {
-  private readonly reconciler: Reconciler;
-  private activeIds: string[] = [];
-  private isTaskRunning = false;
+  /** One entry for each reason to run the incident task. */
+  private taskKeys: string[] = [];
 
   constructor(
     private readonly context: RuntimeContext,
     private readonly readiness: ReadinessMonitor,
   ) {
-    this.reconciler = new Reconciler(context, 'update incident task', () =>
-      this.updateIncidentTask(),
-    );
+    new Reconciler(context, 'update incident task', () => this.updateIncidentTask());
     observeChanges(
       context.appStore,
       ({ testStartsAt }) => [testStartsAt],
-      () => this.reconciler.scheduleRun(),
+      () => context.incidents.notifySubscribers(),
     );
     observeChanges(
       context.appStore,
@@ -57,37 +54,35 @@ export class BackgroundCoordinator {
     });
   }
 
-  /** iOS has ended the task. Starting it again at once would only expire again. */
-  handleExpiration(): void {
-    this.isTaskRunning = false;
-  }
-
   /** The system allows from the foreground what it may have refused from the background. */
   handleForeground(): void {
     this.updateMonitoring();
-    if (this.activeIds.length > 0) this.startIncidentTask();
+    if (this.taskKeys.length > 0) this.startIncidentTask();
   }
 
+  /** Each new reason starts the task again, because iOS may have ended it since the last one. */
   private updateIncidentTask(): void {
-    const { adapters, appStore, incidents } = this.context;
-    const previousIds = this.activeIds;
-    this.activeIds = incidents
+    const previousKeys = this.taskKeys;
+    this.taskKeys = this.listTaskKeys();
+    if (this.taskKeys.some((key) => !previousKeys.includes(key))) this.startIncidentTask();
+    if (this.taskKeys.length === 0 && previousKeys.length > 0) {
+      runDetached(this.context, 'stop incident task', () =>
+        this.context.adapters.background.stopIncidentTask(),
+      );
+    }
+  }
+
+  private listTaskKeys(): string[] {
+    const { testStartsAt } = this.context.appStore.getState();
+    const incidentKeys = this.context.incidents
       .listIncidents()
       .filter(({ phase }) => phase === 'active')
-      .map(({ id }) => id);
-    if (appStore.getState().testStartsAt !== null) this.activeIds.push('scheduled-test');
-
-    if (this.activeIds.some((id) => !previousIds.includes(id))) this.startIncidentTask();
-    if (this.activeIds.length === 0 && previousIds.length > 0) {
-      this.isTaskRunning = false;
-      runDetached(this.context, 'stop incident task', () => adapters.background.stopIncidentTask());
-    }
+      .map(({ id, deadlineAt, retractedAt }) => `incident ${id} ${deadlineAt} ${retractedAt}`);
+    return testStartsAt === null ? incidentKeys : [...incidentKeys, `test ${testStartsAt}`];
   }
 
   private startIncidentTask(): void {
     const { adapters, i18n } = this.context;
-    if (this.isTaskRunning) return;
-    this.isTaskRunning = true;
     runDetached(this.context, 'start incident task', () =>
       adapters.background.startIncidentTask({
         title: i18n.t('notifications.incidentTask.title'),

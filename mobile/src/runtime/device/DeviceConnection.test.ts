@@ -156,3 +156,16 @@ test.each(['android', 'ios'])(
   },
   240_000,
 );
+
+test('renews each failed request on iOS with no gap', async () => {
+  const { advanceTime, listAttempts } = await connectDevice({
+    platform: 'ios',
+    configurePhone: ({ device }) => (device.connectBehavior = 'never_subscribes'),
+  });
+
+  await advanceTime(20 * 15_000);
+
+  expect(listAttempts()).toEqual(
+    Array.from({ length: 20 }, (_, index) => [(index + 1) * 15_000, 'pending']),
+  );
+});

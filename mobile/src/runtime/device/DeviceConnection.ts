@@ -1,5 +1,5 @@
 import type { Device } from '../../domain/device';
-import { SECOND_MS } from '../../domain/time';
+import { SECOND_MS, type Timestamp } from '../../domain/time';
 import type { BleConnection } from '../../interfaces/BleTransport';
 import type { RuntimeContext } from '../RuntimeContext';
 import { runDetached } from '../support/async';
@@ -10,6 +10,11 @@ import type { PacketHandler } from './PacketHandler';
 
 const RECONNECT_DELAYS_MS = [1, 2, 5, 10].map((seconds) => seconds * SECOND_MS);
 const MAX_RECONNECT_DELAY_MS = 10 * SECOND_MS;
+
+// A suspended iOS app runs no timer, so it renews its request at once. Only requests that keep
+// failing instantly, and so cannot stay pending anyway, are slowed down.
+const IOS_INSTANT_FAILURE_MS = 250;
+const IOS_INSTANT_RETRY_COUNT = 10;
 
 /** Three missed heartbeats at 5 s each, and a margin for jitter. */
 const HEARTBEAT_TIMEOUT_MS = 16 * SECOND_MS;
@@ -22,6 +27,7 @@ export class DeviceConnection {
   private readonly timer: Timer;
   private connection: BleConnection | null = null;
   private failureCount = 0;
+  private attemptStartedAt: Timestamp = 0;
   private expectsHeartbeats = false;
   private isPaused = false;
 
@@ -66,7 +72,7 @@ export class DeviceConnection {
 
   private resetDeviceState(): void {
     this.expectsHeartbeats = false;
-    this.packetHandler.forgetHeartbeat();
+    this.packetHandler.clearHeartbeat();
     this.context.appStore.setState({ isHeartbeatMissing: false });
   }
 
@@ -81,8 +87,9 @@ export class DeviceConnection {
   }
 
   private openConnection(device: Device): void {
-    const mode =
-      this.failureCount > this.getDirectRetryCount() || this.isIos() ? 'pending' : 'direct';
+    const isPending = this.isIos() || this.failureCount > RECONNECT_DELAYS_MS.length;
+    const mode = isPending ? 'pending' : 'direct';
+    this.attemptStartedAt = this.context.clock.getTime();
     const startTimeout = (): void =>
       this.timer.start(CONNECT_TIMEOUT_MS, () =>
         this.reconnectDevice(device, new Error(`not subscribed within ${CONNECT_TIMEOUT_MS} ms`)),
@@ -136,14 +143,17 @@ export class DeviceConnection {
     this.closeConnection();
     updateDevice(this.context, { state: 'connecting' });
 
-    const retryIndex = this.failureCount++;
-    if (retryIndex === this.getDirectRetryCount()) {
-      this.openConnection(device);
-      return;
-    }
-    // On iOS the first retry was immediate, so the backoff starts with the second.
-    const delayMs = RECONNECT_DELAYS_MS[this.isIos() ? retryIndex - 1 : retryIndex];
-    this.timer.start(delayMs ?? MAX_RECONNECT_DELAY_MS, () => this.openConnection(device));
+    const attemptMs = this.context.clock.getTime() - this.attemptStartedAt;
+    if (this.isIos() && attemptMs >= IOS_INSTANT_FAILURE_MS) this.failureCount = 0;
+    const delayMs = this.getReconnectDelayMs(this.failureCount++);
+    if (delayMs === 0) this.openConnection(device);
+    else this.timer.start(delayMs, () => this.openConnection(device));
+  }
+
+  private getReconnectDelayMs(retryIndex: number): number {
+    if (this.isIos()) return retryIndex < IOS_INSTANT_RETRY_COUNT ? 0 : SECOND_MS;
+    const isFirstPendingRequest = retryIndex === RECONNECT_DELAYS_MS.length;
+    return isFirstPendingRequest ? 0 : (RECONNECT_DELAYS_MS[retryIndex] ?? MAX_RECONNECT_DELAY_MS);
   }
 
   private closeConnection(): void {
@@ -152,11 +162,6 @@ export class DeviceConnection {
     this.connection = null;
     this.packetHandler.handleDisconnect();
     this.context.appStore.setState({ deviceRssi: null });
-  }
-
-  /** The retries before a request is left pending. A suspended iOS app runs no timer, so it has none. */
-  private getDirectRetryCount(): number {
-    return this.isIos() ? 0 : RECONNECT_DELAYS_MS.length;
   }
 
   private isIos(): boolean {

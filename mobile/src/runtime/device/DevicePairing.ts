@@ -14,7 +14,7 @@ const SCAN_TIMEOUT_MS = 20 * SECOND_MS;
 
 const IDLE_STATE: PairingState = { status: 'idle', devices: [], selectedDevice: null };
 
-function findScanObstacle({ phoneStatus, bluetoothState }: AppState): PairingStatus | null {
+function findScanError({ phoneStatus, bluetoothState }: AppState): PairingStatus | null {
   const isPermitted = phoneStatus === null || phoneStatus.permissions.bluetooth === 'granted';
   if (!isPermitted || bluetoothState === 'unauthorized') return 'permission_missing';
   return bluetoothState === 'off' || bluetoothState === 'unsupported' ? 'bluetooth_off' : null;
@@ -32,7 +32,7 @@ export class DevicePairing {
     this.timer = new Timer(context.clock);
     observeChanges(
       context.appStore,
-      (state) => [findScanObstacle(state), state.bluetoothState],
+      (state) => [findScanError(state), state.bluetoothState],
       () => {
         const { status } = this.store.getState();
         if (status !== 'idle' && status !== 'paired') this.startScan();
@@ -43,9 +43,9 @@ export class DevicePairing {
   startScan(): void {
     const { adapters, appStore } = this.context;
     this.endAttempt();
-    const obstacle = findScanObstacle(appStore.getState());
-    this.store.setState({ ...IDLE_STATE, status: obstacle ?? 'scanning' });
-    if (obstacle !== null) return;
+    const scanError = findScanError(appStore.getState());
+    this.store.setState({ ...IDLE_STATE, status: scanError ?? 'scanning' });
+    if (scanError !== null) return;
 
     this.timer.start(SCAN_TIMEOUT_MS, () =>
       this.failAttempt('not_found', `no device within ${SCAN_TIMEOUT_MS} ms`),

@@ -1,7 +1,6 @@
 import {
   classifyDeviceEvent,
   decodeDeviceEvent,
-  DUPLICATE_WINDOW_MS,
   estimateEventTime,
   type DeviceEvent,
   type Heartbeat,
@@ -48,11 +47,8 @@ export class PacketHandler {
       this.heartbeat = { uptimeMs, receivedAt, isFromCurrentConnection: true };
     } else if (type !== 'duplicate') {
       const incidentId = this.startIncident(type, event, receivedAt);
-      const recentEvents = handledEvents.filter(
-        (handled) => receivedAt - handled.receivedAt < DUPLICATE_WINDOW_MS,
-      );
       incidents.updateJournal({
-        handledEvents: [...recentEvents, { bleId, type, uptimeMs, receivedAt, incidentId }],
+        handledEvents: [...handledEvents, { bleId, type, uptimeMs, receivedAt, incidentId }],
       });
     }
     return event;
@@ -62,7 +58,7 @@ export class PacketHandler {
     if (this.heartbeat) this.heartbeat = { ...this.heartbeat, isFromCurrentConnection: false };
   }
 
-  forgetHeartbeat(): void {
+  clearHeartbeat(): void {
     this.heartbeat = null;
   }
 

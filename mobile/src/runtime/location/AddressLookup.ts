@@ -17,7 +17,7 @@ function isNearby(first: Coordinates, second: Coordinates): boolean {
 /** Best-effort reverse geocoding that remembers its latest answer. */
 export class AddressLookup {
   private lastRequest: { position: Coordinates; at: Timestamp } | null = null;
-  private lastAnswer: { position: Coordinates; address: Address } | null = null;
+  private lastResult: { position: Coordinates; address: Address } | null = null;
 
   constructor(
     private readonly context: RuntimeContext,
@@ -25,8 +25,8 @@ export class AddressLookup {
   ) {}
 
   findCachedAddress(position: Coordinates): Address | null {
-    return this.lastAnswer && isNearby(this.lastAnswer.position, position)
-      ? this.lastAnswer.address
+    return this.lastResult && isNearby(this.lastResult.position, position)
+      ? this.lastResult.address
       : null;
   }
 
@@ -38,14 +38,14 @@ export class AddressLookup {
     runDetached(this.context, 'find address', async () => {
       const address = await this.context.adapters.location.findAddress(position);
       if (address === null) return;
-      this.lastAnswer = { position, address };
+      this.lastResult = { position, address };
       this.onAddress();
     });
   }
 
   clearCache(): void {
     this.lastRequest = null;
-    this.lastAnswer = null;
+    this.lastResult = null;
   }
 
   private isThrottled(position: Coordinates, now: Timestamp): boolean {

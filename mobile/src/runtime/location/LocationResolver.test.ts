@@ -106,3 +106,32 @@ test('neither stores nor uploads a position outside an incident', async () => {
   ];
   expect(JSON.stringify(output)).not.toContain('37.42');
 });
+
+test("uses live fixes when the phone's clock is 3 minutes ahead of GPS time", async () => {
+  const { phone, advanceTime, getLatestIncident } = await createTestRuntime({ position: null });
+  const getCurrentFix = phone.location.getCurrentFix.bind(phone.location);
+  jest.spyOn(phone.location, 'getLastKnownFix').mockResolvedValue(null);
+  jest.spyOn(phone.location, 'getCurrentFix').mockImplementation(async (power) => {
+    const fix = await getCurrentFix(power);
+    return { ...fix, timestamp: fix.timestamp - 3 * MINUTE_MS };
+  });
+  phone.location.setPosition(SAMPLE_POSITION);
+
+  phone.device.sendCrash();
+  await advanceTime(20_000);
+
+  expect(getLatestIncident().locationQuality).toBe('fresh');
+});
+
+test('does not take a cached fix for fresh because each request returns it', async () => {
+  const { phone, advanceTime, getLatestIncident } = await createTestRuntime();
+  jest
+    .spyOn(phone.location, 'getCurrentFix')
+    .mockResolvedValue(await phone.location.getLastKnownFix());
+  await advanceTime(3 * MINUTE_MS);
+
+  phone.device.sendCrash();
+  await advanceTime(20_000);
+
+  expect(getLatestIncident().locationQuality).toBe('none');
+});

@@ -7,20 +7,20 @@ import type { RuntimeContext } from '../RuntimeContext';
 import { runDetached } from '../support/async';
 import { Reconciler } from '../support/Reconciler';
 import { AddressLookup } from './AddressLookup';
-import { convertCurrentFix } from './convertCurrentFix';
+import { FixTimeConverter } from './FixTimeConverter';
 
 /** Locates the phone for every incident that needs a position. */
 export class LocationResolver {
   private readonly addresses: AddressLookup;
+  private readonly timeConverter: FixTimeConverter;
   private trackedIds: string[] = [];
   private lastRequestAt: Timestamp = 0;
   private stopBackgroundUpdates: Unsubscribe | null = null;
 
   constructor(private readonly context: RuntimeContext) {
-    const reconciler = new Reconciler(context, 'locate incidents', (now) =>
-      this.trackIncidents(now),
-    );
-    this.addresses = new AddressLookup(context, () => reconciler.scheduleRun());
+    new Reconciler(context, 'locate incidents', (now) => this.trackIncidents(now));
+    this.addresses = new AddressLookup(context, () => context.incidents.notifySubscribers());
+    this.timeConverter = new FixTimeConverter(context.clock);
   }
 
   private trackIncidents(now: Timestamp): Timestamp[] {
@@ -52,7 +52,7 @@ export class LocationResolver {
       this.applyEarlierFix(fix && { ...fix, timestamp: clock.convertWallTime(fix.timestamp) });
     });
     this.stopBackgroundUpdates ??= adapters.location.startBackgroundUpdates((fix) =>
-      this.applyFix(convertCurrentFix(fix, clock)),
+      this.applyFix(this.timeConverter.convertFix(fix)),
     );
   }
 
@@ -63,10 +63,10 @@ export class LocationResolver {
   }
 
   private requestFix(now: Timestamp): void {
-    const { adapters, clock } = this.context;
+    const { adapters } = this.context;
     this.lastRequestAt = now;
     runDetached(this.context, 'request location', async () =>
-      this.applyFix(convertCurrentFix(await adapters.location.getCurrentFix('high'), clock)),
+      this.applyFix(this.timeConverter.convertFix(await adapters.location.getCurrentFix('high'))),
     );
   }
 

@@ -5,7 +5,7 @@ import { selectIsConnected } from '../selectors';
 import { runDetached } from '../support/async';
 import { observeChanges } from '../support/observeChanges';
 import { Timer } from '../support/Timer';
-import { convertCurrentFix } from './convertCurrentFix';
+import { FixTimeConverter } from './FixTimeConverter';
 
 /** Well under the 2 minutes for which a fix can serve as the fallback. */
 const REQUEST_INTERVAL_MS = 30 * SECOND_MS;
@@ -13,9 +13,11 @@ const REQUEST_INTERVAL_MS = 30 * SECOND_MS;
 /** Keeps a low-power fix in memory while the device is connected, for a crash in a tunnel. */
 export class RecentFixTracker {
   private readonly timer: Timer;
+  private readonly timeConverter: FixTimeConverter;
 
   constructor(private readonly context: RuntimeContext) {
     this.timer = new Timer(context.clock);
+    this.timeConverter = new FixTimeConverter(context.clock);
     observeChanges(
       context.appStore,
       () => [this.isEnabled()],
@@ -34,12 +36,12 @@ export class RecentFixTracker {
   }
 
   private requestFix(): void {
-    const { adapters, appStore, clock } = this.context;
+    const { adapters, appStore } = this.context;
     this.timer.stop();
     if (!this.isEnabled()) return;
     this.timer.start(REQUEST_INTERVAL_MS, () => this.requestFix());
     runDetached(this.context, 'request recent location', async () => {
-      const fix = convertCurrentFix(await adapters.location.getCurrentFix('low'), clock);
+      const fix = this.timeConverter.convertFix(await adapters.location.getCurrentFix('low'));
       if (!this.isEnabled()) return;
       appStore.setState(
         hasHeading(fix) ? { recentFix: fix, recentMovingFix: fix } : { recentFix: fix },

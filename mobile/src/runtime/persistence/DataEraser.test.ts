@@ -139,3 +139,20 @@ test("erases an earlier installation's keychain items on the first run", async (
 
   expect(phone.secureStore.exportEntries()).toEqual({});
 });
+
+test.each(['database', 'secureStore'])(
+  'finishes at the next start when the %s failed',
+  async (store) => {
+    const { runtime, phone, advanceTime, restartProcess } = await recordCrash();
+    phone[store].isAvailable = false;
+    await expect(runtime.deleteAllData()).rejects.toThrow();
+    await advanceTime(0);
+    phone.killProcess();
+
+    phone[store].isAvailable = true;
+    await restartProcess();
+    await advanceTime(1000);
+
+    expect([findPersonalValues(phone), phone.secureStore.exportEntries()]).toEqual([[], {}]);
+  },
+);

@@ -6,22 +6,23 @@ import { retryUntilSuccess } from '../support/async';
 import type { InstallToken } from './InstallToken';
 import type { ServerEraser } from './ServerEraser';
 import { markHistoryChanged } from './storageAccess';
-import type { StorageLoader } from './StorageLoader';
 
 /** "Delete all my data". */
 export class DataEraser {
+  /** Once true, nothing that was stored before may be loaded. */
+  hasDeletedData = false;
   private isErasurePending = false;
 
   constructor(
     private readonly context: RuntimeContext,
     private readonly token: InstallToken,
-    private readonly loader: StorageLoader,
     private readonly serverEraser: ServerEraser,
   ) {}
 
   async deleteAllData(): Promise<void> {
     const { adapters, appStore } = this.context;
-    const oldToken = this.token.discardToken();
+    const oldTokens = this.token.listTokens();
+    this.token.discardTokens();
     this.eraseMemory();
     retryUntilSuccess(this.context, 'remove notifications', () =>
       adapters.notifier.removeAllNotifications(),
@@ -34,7 +35,7 @@ export class DataEraser {
       retryUntilSuccess(this.context, 'erase storage', () => this.eraseStorage(), SECOND_MS);
       throw error;
     } finally {
-      if (oldToken !== null) this.serverEraser.eraseInstallations([oldToken]);
+      this.serverEraser.eraseInstallations(oldTokens);
     }
   }
 
@@ -42,7 +43,7 @@ export class DataEraser {
     const { appStore, database, incidents } = this.context;
     this.isErasurePending = true;
     database.writable = null;
-    this.loader.cancelLoading();
+    this.hasDeletedData = true;
     this.serverEraser.cancelIncidentErasures();
     // Android still counts the latest submissions, which hold no personal data.
     const { nativeSubmissions } = incidents.getJournal();
@@ -53,13 +54,15 @@ export class DataEraser {
   private async eraseStorage(): Promise<void> {
     const { appStore, database, incidents, secrets } = this.context;
     if (!this.isErasurePending) return;
-    // Each store is erased even when the other fails.
+    // Each store is erased even when the other fails, and then makes the next start erase the other:
+    // the database by having no `isInitialized`, and the secure store by `isErasurePending`.
     const [, retiredTokens] = await Promise.all([
       database.openDatabase().then((repositories) => repositories.eraseAll()),
-      secrets.eraseSecrets(),
+      secrets.saveSecret('isErasurePending', true).then(() => secrets.eraseSecrets()),
     ]);
     const repositories = await database.openDatabase();
     repositories.settings.saveSettings({ isInitialized: true });
+    await secrets.saveSecret('isErasurePending', null);
 
     this.isErasurePending = false;
     database.writable = repositories;
@@ -67,7 +70,6 @@ export class DataEraser {
     this.serverEraser.eraseInstallations(retiredTokens);
     appStore.setState({ storageStatus: 'ready' });
     markHistoryChanged(this.context);
-    // Notifies `IncidentWriter`, which could not write during the erasure.
-    incidents.updateJournal({});
+    incidents.notifySubscribers();
   }
 }

@@ -3,6 +3,7 @@ import type { RuntimeContext } from '../RuntimeContext';
 /** The installation's bearer token, created on first use and held in memory. */
 export class InstallToken {
   private token: string | null = null;
+  private storedToken: string | null = null;
   /** True only when the secure store is known to hold no token, so that none is ever overwritten. */
   private needsSaving = false;
 
@@ -15,17 +16,22 @@ export class InstallToken {
     return this.token;
   }
 
+  /** Every token under which the server may hold this installation's rows. */
+  listTokens(): string[] {
+    return [...new Set([this.token, this.storedToken])].filter((token) => token !== null);
+  }
+
+  /** A temporary token stays in use until the process ends, because it is in the idempotency key. */
   restoreToken(storedToken: string | null): void {
-    this.token = storedToken ?? this.token;
+    this.storedToken = storedToken;
+    this.token ??= storedToken;
     this.needsSaving = storedToken === null;
   }
 
-  /** Returns the token that was in use, if any. */
-  discardToken(): string | null {
-    const { token } = this;
+  discardTokens(): void {
     this.token = null;
+    this.storedToken = null;
     this.needsSaving = false;
-    return token;
   }
 
   private saveToken(token: string): void {

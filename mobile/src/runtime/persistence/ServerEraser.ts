@@ -54,7 +54,11 @@ export class ServerEraser {
   private async requestIncidentErasure(incidentId: string): Promise<void> {
     if (!this.pendingIncidentIds.has(incidentId)) return;
     this.assertOnline();
-    await this.context.gateway.deleteIncident(this.token.getToken(), incidentId);
+    await Promise.all(
+      this.token
+        .listTokens()
+        .map((token) => this.context.gateway.deleteIncident(token, incidentId)),
+    );
     this.pendingIncidentIds.delete(incidentId);
     this.context.incidents.updateJournal(({ serverDeletionIds }) => ({
       serverDeletionIds: serverDeletionIds.filter((id) => id !== incidentId),

@@ -8,11 +8,13 @@ import type { StoredSettings } from '../../storage/SettingRepository';
 import type { StoredAlerts } from '../alert/IncidentResumer';
 import type { RuntimeContext } from '../RuntimeContext';
 import { rejectAfterTimeout, tryOperation } from '../support/async';
+import type { DataEraser } from './DataEraser';
 import type { InstallToken } from './InstallToken';
 import type { ServerEraser } from './ServerEraser';
 
-/** A store that hangs delays the other, and so monitoring, by this much at most. */
-const READ_TIMEOUT_MS = 3 * SECOND_MS;
+/** A store that hangs delays monitoring by the first timeout. It doubles, so a slow store loads too. */
+const FIRST_READ_TIMEOUT_MS = 3 * SECOND_MS;
+const MAX_READ_TIMEOUT_MS = 48 * SECOND_MS;
 const RETRY_DELAY_MS = SECOND_MS;
 
 interface DatabaseContent {
@@ -26,25 +28,30 @@ interface DatabaseContent {
 export class StorageLoader {
   private needsDatabase = true;
   private needsSecrets = true;
-  private isCancelled = false;
+  private readTimeoutMs = FIRST_READ_TIMEOUT_MS;
 
   constructor(
     private readonly context: RuntimeContext,
     private readonly token: InstallToken,
     private readonly serverEraser: ServerEraser,
+    private readonly dataEraser: DataEraser,
     private readonly onAlertsLoaded: (stored: StoredAlerts) => void,
   ) {}
 
   /** Resolves after the first attempt, whatever its result. */
   async loadStoredData(): Promise<void> {
-    if (this.isCancelled) return;
+    if (this.dataEraser.hasDeletedData) return;
     const content = this.needsDatabase
       ? await this.tryRead('load database', this.readDatabase())
       : undefined;
     const secrets = this.needsSecrets
       ? await this.tryRead('load secure store', this.context.secrets.readSecrets())
       : undefined;
-    if (this.isCancelled) return;
+    if (this.dataEraser.hasDeletedData) return;
+    if (secrets?.isErasurePending) {
+      await tryOperation(this.context, 'finish erasure', () => this.dataEraser.deleteAllData());
+      return;
+    }
 
     if (secrets) this.applySecrets(secrets);
     if (content) this.applyDatabase(content);
@@ -53,12 +60,12 @@ export class StorageLoader {
     const isLoaded = !this.needsDatabase && !this.needsSecrets;
     this.context.appStore.setState({ storageStatus: isLoaded ? 'ready' : 'failed' });
     if (isLoaded) this.serverEraser.resumeIncidentErasures();
-    else this.context.clock.startTimer(RETRY_DELAY_MS, () => void this.loadStoredData());
+    else this.scheduleRetry();
   }
 
-  /** Data that the driver has deleted must not be loaded by a later retry. */
-  cancelLoading(): void {
-    this.isCancelled = true;
+  private scheduleRetry(): void {
+    this.readTimeoutMs = Math.min(2 * this.readTimeoutMs, MAX_READ_TIMEOUT_MS);
+    this.context.clock.startTimer(RETRY_DELAY_MS, () => void this.loadStoredData());
   }
 
   private tryRead<Content>(
@@ -66,7 +73,7 @@ export class StorageLoader {
     read: Promise<Content>,
   ): Promise<Content | undefined> {
     return tryOperation(this.context, operation, () =>
-      rejectAfterTimeout(this.context, READ_TIMEOUT_MS, read),
+      rejectAfterTimeout(this.context, this.readTimeoutMs, read),
     );
   }
 

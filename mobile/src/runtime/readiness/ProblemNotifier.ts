@@ -12,10 +12,7 @@ const UNREPORTED_CHECK_IDS: CheckId[] = ['device', 'phoneBattery'];
 const TRANSIENT_CHECK_IDS: CheckId[] = ['data', 'server', 'sim', 'contacts', 'service'];
 
 /** Whether a failing check deserves its own notification beside the others that failed with it. */
-function isWorthReporting(
-  { id, hop, result }: ReadinessCheck,
-  lostIds: readonly CheckId[],
-): boolean {
+function shouldNotify({ id, hop, result }: ReadinessCheck, lostIds: readonly CheckId[]): boolean {
   if (id === 'backgroundLocationPermission') return !lostIds.includes('locationPermission');
   if (id === 'contacts') return lostIds.length === 1;
   return hop !== 'network' || result === 'critical';
@@ -31,15 +28,15 @@ export class ProblemNotifier {
         bluetoothState,
         device?.batteryPct,
       ],
-      () => this.reportLosses([...UNREPORTED_CHECK_IDS, ...TRANSIENT_CHECK_IDS]),
+      () => this.reportFailedChecks([...UNREPORTED_CHECK_IDS, ...TRANSIENT_CHECK_IDS]),
     );
   }
 
-  reportAllLosses(): void {
-    this.reportLosses(UNREPORTED_CHECK_IDS);
+  reportAllFailedChecks(): void {
+    this.reportFailedChecks(UNREPORTED_CHECK_IDS);
   }
 
-  private reportLosses(skippedIds: readonly CheckId[]): void {
+  private reportFailedChecks(skippedIds: readonly CheckId[]): void {
     const state = this.context.appStore.getState();
     if (state.device === null) return;
     const checks = selectReadiness(state).checks.filter(({ id }) => !skippedIds.includes(id));
@@ -59,7 +56,7 @@ export class ProblemNotifier {
     saveSettingsDetached(this.context, { passingCheckIds });
     for (const id of restoredIds) removeNotification(this.context, `check-${id}`);
     for (const check of lostChecks) {
-      if (isWorthReporting(check, lostIds)) this.notifyDriver(check.id);
+      if (shouldNotify(check, lostIds)) this.notifyDriver(check.id);
     }
   }
 

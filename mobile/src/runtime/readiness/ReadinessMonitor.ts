@@ -11,9 +11,9 @@ import { ProblemNotifier } from './ProblemNotifier';
 
 const RECHECK_INTERVAL_MS = MINUTE_MS;
 
-/** `GET /me` registers the installation, so it waits until there is something to protect. */
-function selectNeedsServer({ device, contacts }: AppState): boolean {
-  return device !== null || contacts.length > 0;
+/** `GET /me` registers the token, so it waits for the stored one and for something to protect. */
+function selectNeedsServer({ device, contacts, storageStatus }: AppState): boolean {
+  return storageStatus === 'ready' && (device !== null || contacts.length > 0);
 }
 
 /** Collects the facts that `evaluateReadiness` judges. */
@@ -67,7 +67,7 @@ export class ReadinessMonitor {
     this.scheduleRecheck();
     runDetached(this.context, 'run connection checks', async () => {
       await this.readAllStatuses();
-      this.problemNotifier.reportAllLosses();
+      this.problemNotifier.reportAllFailedChecks();
     });
   }
 

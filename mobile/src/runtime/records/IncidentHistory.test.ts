@@ -83,3 +83,20 @@ test('stops the retries even when the rows cannot be deleted', async () => {
 
   expect(phone.getSentTexts('911')).toEqual([]);
 });
+
+test.each([
+  ['ok', false],
+  ['error', false],
+  ['no_result', true],
+])(
+  'summarizes a text whose radio mode was %s as unconfirmed: %s',
+  async (mode, hasUnconfirmedMessage) => {
+    const { runtime, phone, advanceTime } = await createTestRuntime({ contacts: [] });
+    phone.smsSender.setMode(mode);
+
+    phone.device.sendCrash();
+    await advanceTime(28_000);
+
+    expect(await runtime.history.listIncidents(1)).toMatchObject([{ hasUnconfirmedMessage }]);
+  },
+);

@@ -6,9 +6,11 @@ import {
 import { HOUR_MS } from '../../domain/time';
 import type { IncidentRepository } from '../../storage/IncidentRepository';
 import type { AlertStopper } from '../alert/AlertStopper';
+import { CALL_NOTIFICATION_ID } from '../calls/CallPlacer';
 import type { ServerEraser } from '../persistence/ServerEraser';
 import { markHistoryChanged, requireStorage } from '../persistence/storageAccess';
 import type { RuntimeContext } from '../RuntimeContext';
+import { removeNotification } from '../support/notifications';
 
 /** The server erases a message row by itself after this time. */
 const SERVER_RETENTION_MS = 48 * HOUR_MS;
@@ -60,6 +62,8 @@ export class IncidentHistory {
     deleteRows(repositories.incidents);
     for (const { id } of openIncidents) incidents.removeIncident(id);
     for (const id of serverIds) this.serverEraser.eraseIncident(id);
+    if (openIncidents.some(({ type }) => type === 'sos'))
+      removeNotification(this.context, CALL_NOTIFICATION_ID);
     markHistoryChanged(this.context);
     repositories.truncateLog();
   }

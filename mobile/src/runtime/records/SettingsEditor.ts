@@ -67,6 +67,7 @@ export class SettingsEditor {
       profile.emergencyRegion = getCurrentRegion(state.regionInfo);
     }
     await secrets.saveSecret('profile', profile);
-    appStore.setState({ profile });
+    // Only "Delete all my data" changes the profile during a write, and it must stay deleted.
+    if (appStore.getState().profile === state.profile) appStore.setState({ profile });
   }
 }

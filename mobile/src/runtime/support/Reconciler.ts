@@ -6,11 +6,13 @@ const FAILURE_RETRY_DELAY_MS = 1000;
 
 /**
  * Runs `reconcile` once after each burst of changes to the incident store, and again at the
- * earliest of the times that it returns. An exception is logged and the run repeated, so that a
- * fault in one part of the runtime stops no other part.
+ * earliest of the times that it returns. Either trigger runs every `Reconciler`, in the order of
+ * their creation. An exception is logged and the run repeated, so that a fault in one part of the
+ * runtime stops no other part.
  */
 export class Reconciler {
   private readonly timer: Timer;
+  private wakeAt = Infinity;
   private isScheduled = false;
 
   constructor(
@@ -22,25 +24,29 @@ export class Reconciler {
     context.incidents.store.subscribe(() => this.scheduleRun());
   }
 
-  scheduleRun(): void {
+  private scheduleRun(): void {
     if (this.isScheduled) return;
     this.isScheduled = true;
     void Promise.resolve().then(() => {
       this.isScheduled = false;
-      this.runNow();
+      const now = this.context.clock.getTime();
+      this.setWakeTime(Math.min(...this.runReconcile(now)), now);
     });
   }
 
-  runNow(): void {
-    const { clock, adapters } = this.context;
-    this.timer.stop();
+  private runReconcile(now: Timestamp): Timestamp[] {
     try {
-      const wakeTimes = this.reconcile(clock.getTime()) ?? [];
-      if (wakeTimes.length === 0) return;
-      this.timer.start(Math.min(...wakeTimes) - clock.getTime(), () => this.runNow());
+      return this.reconcile(now) ?? [];
     } catch (error) {
-      adapters.logger.logFailure(this.operation, error);
-      this.timer.start(FAILURE_RETRY_DELAY_MS, () => this.runNow());
+      this.context.adapters.logger.logFailure(this.operation, error);
+      return [now + FAILURE_RETRY_DELAY_MS];
     }
+  }
+
+  private setWakeTime(wakeAt: Timestamp, now: Timestamp): void {
+    if (wakeAt === this.wakeAt && this.timer.isRunning) return;
+    this.wakeAt = wakeAt;
+    if (wakeAt === Infinity) this.timer.stop();
+    else this.timer.start(wakeAt - now, () => this.context.incidents.notifySubscribers());
   }
 }

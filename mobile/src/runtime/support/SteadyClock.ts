@@ -16,6 +16,7 @@ export class SteadyClock {
   constructor(
     private readonly clock: Clock,
     private readonly isPinned: (now: Timestamp) => boolean,
+    private readonly onJump: (offsetMs: number) => void,
   ) {
     this.originAt = clock.getWallTime() - clock.getElapsedMs();
   }
@@ -27,6 +28,7 @@ export class SteadyClock {
       return steadyTime;
     }
     this.originAt += wallTime - steadyTime;
+    this.onJump(wallTime - steadyTime);
     return wallTime;
   }
 

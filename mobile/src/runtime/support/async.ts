@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { RuntimeContext } from '../RuntimeContext';
 
-const FIRST_RETRY_DELAY_MS = SECOND_MS;
+const FAST_RETRY_COUNT = 100;
+const SLOW_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 /** Runs work that the caller continues without. A failure is logged and gives `undefined`. */
 export async function tryOperation<Result>(
@@ -22,20 +23,27 @@ export function runDetached(context: RuntimeContext, operation: string, run: () 
   void tryOperation(context, operation, run);
 }
 
-/** Starts `run` now and repeats it after each failure, doubling the delay up to `maxDelayMs`. */
+/**
+ * Starts `run` now and repeats it after each failure, doubling the delay up to `maxDelayMs`. After
+ * `FAST_RETRY_COUNT` failures the fault is a lasting one, and the delay is `SLOW_RETRY_DELAY_MS`.
+ */
 export function retryUntilSuccess(
   { adapters, clock }: RuntimeContext,
   operation: string,
   run: () => Promise<void>,
   maxDelayMs: number = MINUTE_MS,
 ): void {
-  const runAttempt = (delayMs: number): void => {
+  const runAttempt = (failureCount: number): void => {
     run().catch((error: unknown) => {
       adapters.logger.logFailure(operation, error);
-      clock.startTimer(delayMs, () => runAttempt(Math.min(2 * delayMs, maxDelayMs)));
+      const delayMs =
+        failureCount < FAST_RETRY_COUNT
+          ? Math.min(SECOND_MS * 2 ** failureCount, maxDelayMs)
+          : SLOW_RETRY_DELAY_MS;
+      clock.startTimer(delayMs, () => runAttempt(failureCount + 1));
     });
   };
-  runAttempt(FIRST_RETRY_DELAY_MS);
+  runAttempt(0);
 }
 
 export function rejectAfterTimeout<Result>(
