@@ -35,6 +35,18 @@ test('shows markup in a text as text', async ({ app, panel }) => {
   await expect(panel.getInboxEntries('Driver: <b>Dana</b> & Co')).toHaveCount(3);
 });
 
+test('applies the system settings to the running app', async ({ app, panel }) => {
+  await app.open({ view: 'panel' });
+
+  await panel.getControl('combobox', 'Region').selectOption('Germany');
+  await panel.getControl('combobox', 'Language').selectOption('Spanish');
+  await panel.getControl('switch', 'Bluetooth').uncheck();
+
+  await expect(app.getText('112')).toBeVisible();
+  await expect(app.getText('El Bluetooth está apagado')).toBeVisible();
+  await expect(panel.getControl('button', 'Crash')).toBeDisabled();
+});
+
 test.describe('after an alert and a change of settings', () => {
   test.beforeEach(async ({ app, panel }) => {
     await app.open({ view: 'panel' });
