@@ -21,7 +21,7 @@ async function recordCancelledCrash(app) {
 
 async function recordUnsentCrash(app) {
   await app.changeSettings({ hasCellularService: false, isOnline: false });
-  await recordCrash(app, 12 * MINUTE_MS);
+  await recordCrash(app, 3 * MINUTE_MS);
 }
 
 async function recordPartialSos(app) {

@@ -129,6 +129,19 @@ test(
   }),
 );
 
+// A confirmation keeps the language in which it was opened.
+test(
+  'delete confirmation in Spanish',
+  captureState({
+    driver: { profile: { locale: 'es' } },
+    arrange: async (app) => {
+      await app.openTab('Ajustes');
+      await app.pressButton('Eliminar todos mis datos');
+    },
+    expectedText: '¿Eliminar todos tus datos?',
+  }),
+);
+
 test(
   'server deletion pending',
   captureState({

@@ -96,6 +96,14 @@ it('omits a queued attempt once its text is sent', () => {
   ]);
 });
 
+it('omits the failed attempts of a supplement that was then sent', () => {
+  const messages = [buildSentMessage(MAYA_NUMBER, 22, { kind: 'location_link' })];
+
+  expect(listResults({ messages, deliveries: [buildDelivery({ status: 'failed' })] })).toEqual([
+    'sent',
+  ]);
+});
+
 it('does not report an opened composer as a sent text', () => {
   expect(listResults({ messages: [buildMessage({ composerOpenedAt: getTime(25) })] })).toEqual([
     'composer_opened',

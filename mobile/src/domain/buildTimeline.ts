@@ -91,6 +91,11 @@ function getAttemptResult(attempt: Delivery, message: OutgoingMessage): TextResu
 function listTextEvents(message: OutgoingMessage, deliveries: Delivery[]): TimelineEvent[] {
   const { recipient, sentAt, sentChannel, composerOpenedAt } = message;
   const text = { type: 'text', purpose: getTextPurpose(message) } as const;
+  // The route and retries of a sent supplement would only repeat those of its alert.
+  if (sentAt !== null && isSupplement(message)) {
+    return [{ subject: { ...text, result: 'sent' }, at: sentAt, recipient }];
+  }
+
   const events: TimelineEvent[] = [];
   for (const attempt of deliveries.filter(({ messageId }) => messageId === message.id)) {
     const result = getAttemptResult(attempt, message);

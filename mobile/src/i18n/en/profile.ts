@@ -12,7 +12,7 @@ export const profile = {
   medicalNotePlaceholder: 'Allergies, conditions, medication',
   medicalNoteHint: 'Shown on your screen during an emergency call.',
   shareNote: 'Text this note to {{number}}',
-  shareNoteHint: 'Only after a crash. Your contacts never get it.',
+  shareNoteHint: 'After a crash. Never to your contacts.',
   preview: {
     title: 'The text we’ll send',
     caption_one: 'Example location · fits one text',
@@ -26,12 +26,12 @@ export const profile = {
       FR: 'In France texts go to 114, which is meant for people who can’t hear or speak.',
       GB: 'In the UK, sign this phone up for emergencySMS. A text isn’t confirmed until you get a reply.',
       IE: 'In Ireland, sign this phone up for the 112 text service first.',
-      KR: 'In South Korea anyone can text 119.',
+      KR: 'In South Korea anyone can text 119, but a text can be late or lost.',
       NO: 'In Norway it’s for registered people with a hearing or speech impairment and a Norwegian SIM.',
       US: 'In the US it depends on the local call center.',
     },
     manualSend: 'On iPhone you have to tap Send yourself.',
-    advice: 'That’s why we text your contacts too.',
+    advice: 'We also text the contacts you add.',
   },
   discard: {
     title: 'Discard changes?',

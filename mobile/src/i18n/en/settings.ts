@@ -20,7 +20,7 @@ export const settings = {
     callNumber: 'Number to call',
     callNumberHint: 'Opens in the dialer when you tap “Call emergency”.',
     smsNumber: 'Number to text (optional)',
-    smsNumberHint: 'Only if your regional center takes texts on its own number.',
+    smsNumberHint: 'Only if your region has a separate text line.',
     abroad: {
       title: 'You’re abroad, so we use {{callNumber}}',
       body: 'The numbers below apply again at home. If you change either one, we’ll use both in this country instead.',
@@ -103,7 +103,7 @@ export const settings = {
       },
       texts: {
         title: 'Texts sent over the internet',
-        body: 'The text and its number, only while we try to send it. A record without either is kept for 48 hours.',
+        body: 'The text and its number, only while we try to send it. A coded record stays for 48 hours, so it isn’t sent twice.',
       },
       installation: {
         title: 'A random code for this app',

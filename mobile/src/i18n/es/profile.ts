@@ -15,7 +15,7 @@ export const profile: Translation<typeof english> = {
   medicalNotePlaceholder: 'Alergias, afecciones, medicación',
   medicalNoteHint: 'Aparece en tu pantalla al llamar a emergencias.',
   shareNote: 'Enviar esta nota al {{number}}',
-  shareNoteHint: 'Solo tras un choque. Tus contactos nunca la reciben.',
+  shareNoteHint: 'Tras un choque. Nunca a tus contactos.',
   preview: {
     title: 'El mensaje que enviaremos',
     caption_one: 'Ubicación de ejemplo · cabe en un mensaje',
@@ -29,12 +29,12 @@ export const profile: Translation<typeof english> = {
       FR: 'En Francia los mensajes van al 114, pensado para quienes no pueden oír o hablar.',
       GB: 'En el Reino Unido, registra este teléfono en emergencySMS. Un mensaje no está confirmado hasta que te responden.',
       IE: 'En Irlanda, registra antes este teléfono en el servicio de mensajes del 112.',
-      KR: 'En Corea del Sur cualquiera puede escribir al 119.',
+      KR: 'En Corea del Sur cualquiera puede escribir al 119, pero un mensaje puede tardar o perderse.',
       NO: 'En Noruega es para personas registradas con discapacidad auditiva o del habla y una SIM noruega.',
       US: 'En EE. UU. depende de la central local.',
     },
     manualSend: 'En iPhone tienes que tocar Enviar tú.',
-    advice: 'Por eso también escribimos a tus contactos.',
+    advice: 'También escribimos a los contactos que añadas.',
   },
   discard: {
     title: '¿Descartar los cambios?',

@@ -107,7 +107,7 @@ export const settings: Translation<typeof english> = {
       },
       texts: {
         title: 'Mensajes enviados por internet',
-        body: 'El mensaje y su número, solo mientras intentamos enviarlo. Un registro sin esos datos se guarda 48 horas.',
+        body: 'El mensaje y su número, solo mientras intentamos enviarlo. Queda un registro codificado 48 horas, para no enviarlo dos veces.',
       },
       installation: {
         title: 'Un código aleatorio de esta app',

@@ -29,6 +29,7 @@ export function ContactRow({ contact }: { contact: Contact }): ReactElement {
           <StatusBadge label={t('contacts.callOnSos')} icon="phone" tone="brand" />
         )
       }
+      minTextWidth="auto"
       onPress={() => navigation.navigate('ContactForm', { contactId: contact.id })}
     />
   );

@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TitleBar } from '../../components/TitleBar';
+import { TitleBarButton } from '../../components/TitleBarButton';
 import {
   DESIGNATED_CONTACT_LIMIT,
   findInsurer,
@@ -42,11 +43,11 @@ export function ContactsScreen(): ReactElement {
         trailing={
           !isEmpty &&
           !isFull && (
-            <Button
+            <TitleBarButton
               label={t('common.add')}
               accessibilityLabel={t('contacts.addContact')}
               icon="plus"
-              size="small"
+              compactIcon="plus"
               onPress={() => addContact('designated')}
             />
           )

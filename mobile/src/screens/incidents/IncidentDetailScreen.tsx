@@ -16,7 +16,7 @@ import { useIncidentDeletion } from './useIncidentDeletion';
 import { useIncidentRecord } from './useIncidentRecord';
 
 function formatDateAndTime(timestamp: Timestamp, language: string): string {
-  return joinDetails(formatDate(timestamp, 'weekdayAndYear', language), formatClockTime(timestamp));
+  return joinDetails(formatDate(timestamp, 'dayAndYear', language), formatClockTime(timestamp));
 }
 
 export function IncidentDetailScreen({

@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { IncidentRecord } from '../../domain/incident';
 import { summarizeIncident } from '../../domain/incidentQueries';
-import { formatPosition } from '../../i18n/formatters';
+import { formatAccuracy, formatCoordinates, joinDetails } from '../../i18n/formatters';
 import { SPACING } from '../../theme/metrics';
 import { describeHeading, describeLocation, getIncidentPosition } from './describeLocation';
 import { describeOutcome } from './describeOutcome';
@@ -34,6 +34,12 @@ export function IncidentLocationCard({ incident }: { incident: IncidentRecord })
     );
   }
 
+  const { accuracyM } = position;
+  const coordinates = formatCoordinates(position);
+  const details = joinDetails(
+    accuracyM !== null && formatAccuracy(t, accuracyM),
+    describeHeading(t, incident),
+  );
   return (
     <>
       <Card style={styles.card}>
@@ -45,10 +51,9 @@ export function IncidentLocationCard({ incident }: { incident: IncidentRecord })
                 ? t('incidents.location.noAddress')
                 : describeLocation(t, incident)
             }
-            subtitle={[formatPosition(t, position), describeHeading(t, incident)]
-              .filter(Boolean)
-              .join('\n')}
+            subtitle={details === '' ? coordinates : `${coordinates}\n${details}`}
             trailing={outcomeBadge}
+            minTextWidth="auto"
           />
         </View>
       </Card>

@@ -17,6 +17,9 @@ import { describeLocation } from './describeLocation';
 import { describeOutcome } from './describeOutcome';
 import { INCIDENT_ICONS } from './incidentIcons';
 
+/** On a 320-point screen every badge then sits below its text, whatever its length. */
+const MIN_TEXT_WIDTH = 140;
+
 /** Draws its own slice of the group's card, because the list recycles rows one by one. */
 export function IncidentRow({ item }: { item: IncidentItem }): ReactElement {
   const { t, i18n } = useTranslation();
@@ -43,6 +46,7 @@ export function IncidentRow({ item }: { item: IncidentItem }): ReactElement {
         title={t(`incidents.types.${incident.type}`)}
         subtitle={joinDetails(dateTime, describeLocation(t, incident))}
         trailing={<StatusBadge {...describeOutcome(t, incident)} />}
+        minTextWidth={MIN_TEXT_WIDTH}
         hasChevron={false}
         onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
       />

@@ -36,6 +36,16 @@ it('explains an empty history', async () => {
   expect(screen.queryByRole('button', { name: 'Delete all' })).toBeNull();
 });
 
+it('warns about the alarm before a test starts from the empty history', async () => {
+  const app = await renderTab('Incidents');
+
+  await app.pressButton('Run a test alert');
+  expect(app.phone.alarm.isSounding()).toBe(false);
+  await app.pressButton('Start now');
+
+  expect(app.getLatestIncident().type).toBe('test');
+});
+
 it('groups incidents by day and month, newest first', async () => {
   await renderHistory(4);
 

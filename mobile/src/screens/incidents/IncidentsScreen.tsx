@@ -1,16 +1,19 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
-import { useRuntime } from '../../context/RuntimeContext';
+import { TitleBarButton } from '../../components/TitleBarButton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { SCREEN_MARGIN } from '../../theme/metrics';
+import type { RootNavigation } from '../../navigation/types';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { useTestAlertPrompt } from '../home/useTestAlertPrompt';
 import { buildHistoryItems, type HistoryItem } from './buildHistoryItems';
 import { IncidentRow } from './IncidentRow';
 import { PeriodHeader } from './PeriodHeader';
@@ -24,7 +27,9 @@ function renderHistoryItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElem
 
 export function IncidentsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { testAlert } = useRuntime();
+  const navigation = useNavigation<RootNavigation>();
+  // Home shows the wait for a delayed test.
+  const offerTestAlert = useTestAlertPrompt(() => navigation.navigate('Tabs', { screen: 'Home' }));
   const bottomClearance = useBottomClearance();
   const { historyVersion, todayStart } = useVisibleHistory();
   const { incidents, hasFailed, loadNextPage, reloadPages } = useIncidentPages(historyVersion);
@@ -37,16 +42,17 @@ export function IncidentsScreen(): ReactElement {
   useScrollToTop(listRef);
 
   const header = (
-    <>
+    <View style={styles.header}>
       <TitleBar
         title={t('incidents.title')}
         trailing={
           items.length > 0 && (
-            <Button
+            <TitleBarButton
               label={t('incidents.deletion.all.action')}
               variant="text"
-              size="small"
+              compactIcon="trash-2"
               onPress={deletion.confirmDeletion}
+              style={styles.deleteButton}
             />
           )
         }
@@ -58,7 +64,7 @@ export function IncidentsScreen(): ReactElement {
         />
       )}
       {deletion.hasFailed && !hasFailed && <ErrorBanner title={t('incidents.deletion.failed')} />}
-    </>
+    </View>
   );
 
   if (incidents?.length === 0) {
@@ -73,7 +79,7 @@ export function IncidentsScreen(): ReactElement {
             label={t('incidents.empty.action')}
             icon="play"
             variant="secondary"
-            onPress={() => testAlert.startTest()}
+            onPress={offerTestAlert}
           />
         </EmptyState>
       </Screen>
@@ -97,3 +103,9 @@ export function IncidentsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingTop: SPACING.xs },
+  // Aligns the label, not its touch target, with the cards.
+  deleteButton: { marginRight: -SPACING.sm },
+});

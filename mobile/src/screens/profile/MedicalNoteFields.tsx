@@ -23,6 +23,8 @@ export function MedicalNoteFields({ form }: { form: ProfileForm }): ReactElement
         placeholder={t('profile.medicalNotePlaceholder')}
         hint={t('profile.medicalNoteHint')}
         multiline
+        // On iOS, the screen scrolls to a multiline field only when the field itself cannot scroll.
+        scrollEnabled={false}
         autoComplete="off"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -16,11 +16,13 @@ export function DeviceDetails({ device }: { device: Device }): ReactElement {
       <Row
         icon="cpu"
         title={t('settings.device.firmware')}
+        minTextWidth="auto"
         trailing={<AppText color="textSubtle">{firmware}</AppText>}
       />
       <Row
         icon="calendar"
         title={t('settings.device.pairedAt')}
+        minTextWidth="auto"
         trailing={<AppText color="textSubtle">{pairingDate}</AppText>}
       />
     </RowGroup>
