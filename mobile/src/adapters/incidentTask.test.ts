@@ -80,4 +80,14 @@ if (Platform.OS === 'android') {
 
     expect(native.stop).toHaveBeenCalledTimes(1);
   });
+
+  test('starts again after a service that never ran', async () => {
+    native.start.mockResolvedValueOnce(undefined);
+    task.startIncidentTask(NOTIFICATION);
+    await clock.advanceTime(10_000);
+
+    await task.startIncidentTask(NOTIFICATION);
+
+    expect(native.start).toHaveBeenCalledTimes(2);
+  });
 }

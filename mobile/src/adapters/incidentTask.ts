@@ -46,8 +46,10 @@ export function createIncidentTask(clock: Clock): IncidentTask {
     startIncidentTask: (notification) =>
       enqueue(async () => {
         if (isStarted) return;
-        await waitAtMost(clock, TASK_START_TIMEOUT_MS, launchTask(notification));
-        isStarted = true;
+        const launch = launchTask(notification).then(() => {
+          isStarted = true;
+        });
+        await waitAtMost(clock, TASK_START_TIMEOUT_MS, launch);
       }),
     stopIncidentTask: () =>
       enqueue(() => {
