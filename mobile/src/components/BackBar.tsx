@@ -31,7 +31,7 @@ export function BackBar({ title, subtitle, onBack, trailing }: BackBarProps): Re
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textSubtle">
+          <AppText variant="caption" color="textSubtle" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         ) : null}

@@ -9,6 +9,8 @@ import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 const DEFAULT_MIN_TEXT_WIDTH = 112;
+/** Below this window width, divided by the font scale, a leading element would split words. */
+const LEADING_MIN_WINDOW_WIDTH = 190;
 
 export interface RowProps {
   title: string;
@@ -44,11 +46,12 @@ export function Row({
   hasChevron = onPress !== undefined,
   accessibilityLabel,
 }: RowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLeadingSpace = width / fontScale >= LEADING_MIN_WINDOW_WIDTH;
   const flexBasis = minTextWidth === 'auto' ? minTextWidth : minTextWidth * fontScale;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {hasLeadingSpace && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis }]}>
           <AppText variant="rowTitle" color={titleColor}>

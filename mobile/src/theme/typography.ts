@@ -36,7 +36,7 @@ export const TEXT_VARIANTS = {
     style: { fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   },
   readout: { weight: '700', maxScale: 1.6, style: { fontSize: 22, lineHeight: 28 } },
-  lead: { weight: '500', maxScale: 2, style: { fontSize: 17, lineHeight: 24 } },
+  lead: { weight: '500', maxScale: 1.7, style: { fontSize: 17, lineHeight: 24 } },
   action: { weight: '700', maxScale: 1.6, style: { fontSize: 18, lineHeight: 23 } },
   rowTitle: { weight: '700', maxScale: 2, style: { fontSize: 16, lineHeight: 21 } },
   input: { weight: '500', maxScale: 2, style: { fontSize: 16 } },

@@ -66,6 +66,7 @@ export const alert = {
     needs_manual_send: 'Send it yourself',
     composer_opened: 'Check Messages',
     sent: 'Alert sent',
+    reachedNobody: 'Nobody was alerted',
     stopped: 'Sending stopped',
   },
   retractionTitle: {
@@ -88,7 +89,7 @@ export const alert = {
     retrying: 'We’ll keep trying {{names}}, even if you close this.',
     needs_manual_send: 'We can’t text {{names}} for you. Tap Text, then press send.',
     composer_opened: 'We can’t see whether your text to {{names}} was sent.',
-    stopped: 'We’re no longer trying. Call {{number}} if you need help.',
+    stopped: 'Call {{number}} if you need help.',
   },
   badge: {
     sending: 'Sending',

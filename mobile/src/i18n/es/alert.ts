@@ -72,6 +72,7 @@ export const alert: Translation<typeof english> = {
     needs_manual_send: 'Envíala tú',
     composer_opened: 'Revisa Mensajes',
     sent: 'Alerta enviada',
+    reachedNobody: 'No se avisó a nadie',
     stopped: 'Envío detenido',
   },
   retractionTitle: {
@@ -95,7 +96,7 @@ export const alert: Translation<typeof english> = {
     retrying: 'Seguiremos intentando avisar a {{names}} aunque cierres esto.',
     needs_manual_send: 'No podemos escribir a {{names}} por ti. Toca Escribir y envíalo.',
     composer_opened: 'No podemos saber si tu SMS a {{names}} se envió.',
-    stopped: 'Ya no lo intentamos. Llama al {{number}} si necesitas ayuda.',
+    stopped: 'Llama al {{number}} si necesitas ayuda.',
   },
   badge: {
     sending: 'Enviando',

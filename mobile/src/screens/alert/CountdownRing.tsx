@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedProps,
@@ -26,7 +26,6 @@ interface CountdownRingProps {
   elapsedMs: number;
   /** Position of the tick mark. */
   cancelWindowMs: number;
-  children: ReactNode;
 }
 
 function getDashOffset(elapsedMs: number): number {
@@ -39,7 +38,6 @@ export function CountdownRing({
   color,
   elapsedMs,
   cancelWindowMs,
-  children,
 }: CountdownRingProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
@@ -58,36 +56,29 @@ export function CountdownRing({
   }, [dashOffset, elapsedMs, isMotionReduced]);
 
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      <Svg
-        aria-hidden
-        width={size}
-        height={size}
-        viewBox="-51 -51 102 102"
-        style={StyleSheet.absoluteFill}
-      >
-        <G fill="none" strokeWidth={STROKE_WIDTH} strokeLinecap="round" transform="rotate(-90)">
-          <Circle r={RADIUS} stroke={colors.countdownTrack} />
-          <AnimatedCircle
-            r={RADIUS}
-            stroke={colors[color]}
-            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-            animatedProps={animatedProps}
-          />
-          <Line
-            x1={RADIUS - 4}
-            x2={RADIUS + 4}
-            stroke={colors.white}
-            strokeWidth={1.6}
-            transform={`rotate(${(360 * cancelWindowMs) / DISPATCH_DEADLINE_MS})`}
-          />
-        </G>
-      </Svg>
-      {children}
-    </View>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox="-51 -51 102 102"
+      style={StyleSheet.absoluteFill}
+    >
+      <G fill="none" strokeWidth={STROKE_WIDTH} strokeLinecap="round" transform="rotate(-90)">
+        <Circle r={RADIUS} stroke={colors.countdownTrack} />
+        <AnimatedCircle
+          r={RADIUS}
+          stroke={colors[color]}
+          strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+          animatedProps={animatedProps}
+        />
+        <Line
+          x1={RADIUS - 4}
+          x2={RADIUS + 4}
+          stroke={colors.white}
+          strokeWidth={1.6}
+          transform={`rotate(${(360 * cancelWindowMs) / DISPATCH_DEADLINE_MS})`}
+        />
+      </G>
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
-});

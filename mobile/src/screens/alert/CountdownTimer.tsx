@@ -20,6 +20,10 @@ const DIGIT_TO_RING_RATIO = 0.38;
 /** The height of the rest of the screen. A constant spares the first frame a layout pass. */
 const RESERVED_HEIGHT = { compact: 388, regular: 480 };
 
+interface CountdownTimerProps extends IncidentProps {
+  hasRing: boolean;
+}
+
 function useRingSize(): number {
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -41,7 +45,7 @@ function describeElapsedTime(t: TFunction, incident: Incident, now: Timestamp): 
   return t('alert.countdown.resumed', { age });
 }
 
-export function CountdownTimer({ incident }: IncidentProps): ReactElement {
+export function CountdownTimer({ incident, hasRing }: CountdownTimerProps): ReactElement {
   const { t } = useTranslation();
   const startedAt = incident.countdownStartedAt ?? incident.appReceivedAt;
   const endsAt = incident.countdownEndsAt ?? incident.deadlineAt;
@@ -57,12 +61,15 @@ export function CountdownTimer({ incident }: IncidentProps): ReactElement {
 
   return (
     <View style={styles.timer}>
-      <CountdownRing
-        size={ringSize}
-        color={isTest ? 'brand' : 'countdownProgress'}
-        elapsedMs={now - startedAt}
-        cancelWindowMs={endsAt - startedAt}
-      >
+      <View style={[styles.dial, { width: ringSize, height: ringSize }]}>
+        {hasRing && (
+          <CountdownRing
+            size={ringSize}
+            color={isTest ? 'brand' : 'countdownProgress'}
+            elapsedMs={now - startedAt}
+            cancelWindowMs={endsAt - startedAt}
+          />
+        )}
         <View accessible role="timer" aria-label={`${prefix} ${remainingSeconds} ${unit}`}>
           <AppText variant={labelVariant} isCentered allowFontScaling={false}>
             {prefix}
@@ -79,7 +86,7 @@ export function CountdownTimer({ incident }: IncidentProps): ReactElement {
             {unit}
           </AppText>
         </View>
-      </CountdownRing>
+      </View>
       <AppText variant="caption" color="textSubtle" isCentered isTabular>
         {describeElapsedTime(t, incident, now)}
       </AppText>
@@ -88,5 +95,6 @@ export function CountdownTimer({ incident }: IncidentProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  dial: { alignItems: 'center', justifyContent: 'center' },
   timer: { alignItems: 'center', gap: SPACING.sm },
 });

@@ -36,6 +36,12 @@ describe('sent alert', () => {
     expect(getRecipientRow('Maya Reyes').getByText(expectedBadge)).toBeOnTheScreen();
   });
 
+  test('is not called sent when its only recipient takes no texts', async () => {
+    await renderCrash(25_000, { platform: 'android', region: 'AU', contacts: [] });
+
+    expect(getHeading('Nobody was alerted')).toBeOnTheScreen();
+  });
+
   test('says so where the emergency number takes no texts', async () => {
     await renderCrash(25_000, { platform: 'android', region: 'AU' });
 

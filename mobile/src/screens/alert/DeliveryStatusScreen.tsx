@@ -35,7 +35,7 @@ function CallerDetails({ incident }: IncidentProps): ReactElement {
 
 export function DeliveryStatusScreen({ incident }: IncidentProps): ReactElement {
   const { t } = useTranslation();
-  const { callNumber } = useAppState(selectEmergencyNumbers);
+  const emergencyNumbers = useAppState(selectEmergencyNumbers);
   const messages = getCurrentMessages(incident);
   const hasRetries = messages.some(isRetrying);
   const needsHelp = incident.retractedAt === null;
@@ -51,7 +51,7 @@ export function DeliveryStatusScreen({ incident }: IncidentProps): ReactElement 
         </>
       }
     >
-      <StatusHeader {...describeDelivery(t, incident, callNumber)} />
+      <StatusHeader {...describeDelivery(t, incident, emergencyNumbers)} />
       {needsHelp && hasEmergencyRecipient && <EmergencyTextBanner />}
       <RecipientStatusList incident={incident} />
       {needsHelp && isWaitingForService(incident) && <AnyNetworkBanner />}

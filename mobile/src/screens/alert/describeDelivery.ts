@@ -9,6 +9,7 @@ import {
   isWaitingForService,
   type DeliveryProgress,
 } from '../../domain/deliveryProgress';
+import type { EmergencyNumbers } from '../../domain/emergencyNumbers';
 import type { IncidentRecord } from '../../domain/incident';
 import { isRetraction, isSent, type OutgoingMessage } from '../../domain/outgoingMessage';
 import { formatClockTime } from '../../domain/time';
@@ -69,10 +70,18 @@ function explainProgress(t: TFunction, incident: IncidentRecord, number: string)
 export function describeDelivery(
   t: TFunction,
   incident: IncidentRecord,
-  callNumber: string,
+  { callNumber, textStatus }: EmergencyNumbers,
 ): StatusHeaderProps {
   const messages = getCurrentMessages(incident);
   const progress = getDeliveryProgress(messages);
+  // The network accepts a text to an emergency number that takes none.
+  const hasReachedNobody =
+    textStatus === 'unavailable' &&
+    messages.every(({ recipient }) => recipient.role === 'emergency');
+  if (progress === 'sent' && hasReachedNobody && incident.retractedAt === null) {
+    return { icon: 'phone-call', tone: 'critical', title: t('alert.title.reachedNobody') };
+  }
+
   const titles = messages.some(isRetraction) ? 'alert.retractionTitle' : 'alert.title';
   const isUnconfirmed = progress === 'retrying' && messages.some(hasUnconfirmedAttempt);
   const counts = { sentCount: messages.filter(isSent).length, totalCount: messages.length };

@@ -5,6 +5,7 @@ import {
   getAttemptCount,
   getMessageProgress,
   hasUnconfirmedAttempt,
+  isRetrying,
   type MessageProgress,
 } from '../../domain/deliveryProgress';
 import { isSent, type OutgoingMessage } from '../../domain/outgoingMessage';
@@ -51,6 +52,11 @@ function describeSentMessage(
   );
 }
 
+function describeFailure(t: TFunction, message: OutgoingMessage): string {
+  if (hasUnconfirmedAttempt(message)) return t('alert.detail.unconfirmed');
+  return t(`alert.failure.${message.lastFailureReason ?? 'no_result'}`);
+}
+
 function getDetail(t: TFunction, message: OutgoingMessage): string {
   const progress = getMessageProgress(message);
   switch (progress) {
@@ -59,10 +65,13 @@ function getDetail(t: TFunction, message: OutgoingMessage): string {
       return describeSentMessage(t, message);
     case 'retrying':
       return joinDetails(
-        message.lastFailureReason && t(`alert.failure.${message.lastFailureReason}`),
+        describeFailure(t, message),
         t('alert.detail.tries', { count: getAttemptCount(message) }),
-        hasUnconfirmedAttempt(message) && t('alert.detail.unconfirmed'),
       );
+    case 'needs_manual_send':
+      return isRetrying(message)
+        ? describeFailure(t, message)
+        : t('alert.detail.needs_manual_send');
     case 'not_sent':
       return t(
         message.status === 'rejected'

@@ -14,13 +14,13 @@ import type { IncidentProps } from '../alert/IncidentProps';
 export function CoveredAlertBanner({ incident }: IncidentProps): ReactElement | null {
   const { t } = useTranslation();
   const { alerts } = useRuntime();
-  const { callNumber } = useAppState(selectEmergencyNumbers);
+  const emergencyNumbers = useAppState(selectEmergencyNumbers);
   const coveredIncident = useIncidents((incidents) =>
     selectPresentedIncident(incidents.filter(({ id }) => id !== incident.id)),
   );
   if (coveredIncident === null || coveredIncident.messages.length === 0) return null;
 
-  const { icon, tone, title } = describeDelivery(t, coveredIncident, callNumber);
+  const { icon, tone, title } = describeDelivery(t, coveredIncident, emergencyNumbers);
   return (
     <Banner
       icon={icon}

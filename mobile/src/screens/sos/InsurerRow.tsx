@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { useRuntime } from '../../context/RuntimeContext';
 import { toRecipient, type Contact } from '../../domain/contact';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { joinDetails } from '../../i18n/formatters';
 import { ALERT_TOUCH_TARGET, SPACING } from '../../theme/metrics';
 import { describeCall } from '../alert/describeCall';
@@ -19,9 +20,10 @@ interface InsurerRowProps extends IncidentProps {
 export function InsurerRow({ incident, insurer }: InsurerRowProps): ReactElement {
   const { t } = useTranslation();
   const { calls } = useRuntime();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Row
-      leading={<IconTile icon="umbrella" isRound />}
+      leading={isNarrow ? undefined : <IconTile icon="umbrella" isRound />}
       title={insurer.name}
       subtitle={joinDetails(t('call.sos.insurer'), describeCall(t, incident, insurer.phoneE164))}
       trailing={

@@ -47,11 +47,11 @@ export function SosHeader({ incident }: IncidentProps): ReactElement {
   const now = useCurrentTime(SECOND_MS, incident.appReceivedAt);
   const location = useIncidentLocation(incident, now);
   const profile = useAppState(selectProfile);
-  const { callNumber } = useAppState(selectEmergencyNumbers);
+  const emergencyNumbers = useAppState(selectEmergencyNumbers);
   const call = getCalls(incident).at(-1);
   const calleeName = useCalleeName(call);
   if (incident.retractedAt !== null)
-    return <StatusHeader {...describeDelivery(t, incident, callNumber)} />;
+    return <StatusHeader {...describeDelivery(t, incident, emergencyNumbers)} />;
 
   const message = joinLines(describePlace(t, location), describeVehicle(t, profile));
   if (call && (call.status === 'failed' || now - call.at < CALL_TITLE_TIMEOUT_MS)) {
