@@ -1,7 +1,7 @@
 import type { ConnectBehavior } from '../../mobile/test/fakes/FakeDevice';
 import { captureState, test } from '../support/captureState';
 import type { PreviewPage } from '../support/PreviewPage';
-import { changePermissions } from '../support/setupActions';
+import { changePermissions, resumeOnboarding } from '../support/setupActions';
 
 const driver = { isPaired: false };
 
@@ -109,5 +109,16 @@ test(
       await openPairing(app);
     },
     expectedText: 'Bluetooth access needed',
+  }),
+);
+
+test(
+  'replacing a device',
+  captureState({
+    arrange: async (app) => {
+      await resumeOnboarding(app, 'pairing');
+      await app.pressButton('Pair a different device');
+    },
+    expectedText: 'stays paired for now',
   }),
 );

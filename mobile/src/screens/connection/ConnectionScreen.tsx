@@ -10,8 +10,8 @@ import { Divider } from '../../components/Divider';
 import { Screen } from '../../components/Screen';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getRootProblems } from '../../domain/readinessProblems';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
+import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 import { selectReadiness } from '../../runtime/selectors';
 import { TONES } from '../../theme/palettes';
 import { HopChain } from './HopChain';
@@ -30,7 +30,7 @@ export function ConnectionScreen(): ReactElement {
   const summary = useCheckSummary();
   const summaryText = isChecking ? t('connection.summary.checking') : summary.text;
   useChecksOnFocus();
-  useAnnouncement(summaryText);
+  useScreenAnnouncement(summaryText);
 
   return (
     <Screen

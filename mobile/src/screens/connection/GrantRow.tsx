@@ -6,6 +6,7 @@ import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { CheckId } from '../../domain/readinessCheck';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { CHECK_PRESENTATION, type FixAction } from './checkPresentation';
 
 interface GrantRowProps {
@@ -28,10 +29,12 @@ export function GrantRow({
 }: GrantRowProps): ReactElement {
   const { t } = useTranslation();
   const { readiness } = useRuntime();
+  // An icon and a button together leave a narrow row too little width for the longest name.
+  const isNarrow = useIsNarrowLayout();
   const label = action && t(`connection.actions.${action}`);
   return (
     <Row
-      icon={CHECK_PRESENTATION[checkId].icon}
+      icon={isNarrow ? undefined : CHECK_PRESENTATION[checkId].icon}
       tone={isLost ? 'critical' : 'brand'}
       title={name}
       subtitle={description}

@@ -14,7 +14,7 @@ import { RESULT_TONES } from './checkPresentation';
 
 const NODE_SIZE = 46;
 
-/** Four labels share one line, and the list below repeats them at full size. */
+/** Four labels share one line. The results below them scale fully. */
 const LABEL_MAX_FONT_SCALE = 1.2;
 
 const HOP_ICONS: Record<Hop, IconName> = {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +5,10 @@ import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { TitleBar } from '../../components/TitleBar';
 import type { Readiness } from '../../domain/evaluateReadiness';
-import { selectPresentedIncident } from '../../domain/incidentQueries';
 import type { ProtectionStatus } from '../../domain/readinessCheck';
 import { getWorstResult } from '../../domain/readinessProblems';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
-import { useIncidents } from '../../hooks/useIncidents';
+import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 import { getFirstName } from '../../i18n/formatters';
 import { selectReadiness } from '../../runtime/selectors';
 import type { Tone } from '../../theme/palettes';
@@ -38,11 +35,8 @@ export function ProtectionHeader(): ReactElement {
   const { t } = useTranslation();
   const status = useAppState((state) => getDisplayedStatus(selectReadiness(state)));
   const name = useAppState((state) => getFirstName(state.profile?.driverName ?? ''));
-  const isCovered = useIncidents((incidents) => selectPresentedIncident(incidents) !== null);
-  const isFocused = useIsFocused();
   const title = t(`home.status.${status}.title`);
-  // A crash often disconnects the device, and "Out of range" must not talk over the countdown.
-  useAnnouncement(isFocused && !isCovered ? title : undefined);
+  useScreenAnnouncement(title);
 
   const hasGreeting = name !== '' && (status === 'protected' || status === 'no_device');
   return (

@@ -45,7 +45,13 @@ export function RoundCallButton(): ReactElement {
           onPress={() => calls.callEmergency()}
           style={[styles.button, { width: diameter, height: diameter }]}
         >
-          <Svg aria-hidden viewBox="0 0 2 2" style={StyleSheet.absoluteFill}>
+          <Svg
+            aria-hidden
+            width={diameter}
+            height={diameter}
+            viewBox="0 0 2 2"
+            style={StyleSheet.absoluteFill}
+          >
             <Defs>
               <LinearGradient id="callGradient" x1="0.3" y1="0" x2="0.7" y2="1">
                 <Stop offset="0" stopColor={colors.emergencyHighlight} />

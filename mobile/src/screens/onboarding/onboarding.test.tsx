@@ -87,6 +87,16 @@ describe('pairing step', () => {
 
     expect(getHeading('Device paired')).toBeOnTheScreen();
   });
+
+  it('keeps the paired device while searching for a replacement', async () => {
+    const app = await resumeAtStep('pairing');
+    await app.pressButton(/Mileflare 4F21/);
+
+    await app.pressButton('Pair a different device');
+
+    expect(screen.getByText('Mileflare 4F21 stays paired for now')).toBeOnTheScreen();
+    expect(app.phone.device.isSubscribed()).toBe(true);
+  });
 });
 
 describe('form steps', () => {

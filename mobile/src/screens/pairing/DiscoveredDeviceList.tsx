@@ -8,14 +8,14 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { DiscoveredDevice } from '../../domain/device';
 import { findClosestDevice, getSignalStrength } from '../../domain/signalStrength';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 
 export function DiscoveredDeviceList({ devices }: { devices: DiscoveredDevice[] }): ReactElement {
   const { t } = useTranslation();
   const { pairing } = useRuntime();
   const closestDevice = findClosestDevice(devices);
   const heading = t('pairing.searchingCount', { count: devices.length });
-  useAnnouncement(heading);
+  useScreenAnnouncement(heading);
   return (
     <>
       <SectionLabel>{heading}</SectionLabel>

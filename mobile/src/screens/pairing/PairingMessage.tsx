@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 import { SPACING } from '../../theme/metrics';
 
 interface PairingMessageProps {
@@ -12,7 +11,7 @@ interface PairingMessageProps {
 }
 
 export function PairingMessage({ title, body }: PairingMessageProps): ReactElement {
-  useAnnouncement(useIsFocused() ? title : undefined);
+  useScreenAnnouncement(title);
   return (
     <View style={styles.message}>
       <AppText role="heading" variant="heading" isCentered>
