@@ -32,6 +32,11 @@ it.each([
     'not_sent',
     { state: 'failed', phase: 'active', stoppedAt: 1, ...countTexts(0, 3) },
   ],
+  [
+    'a text that may have been sent',
+    'unconfirmed',
+    { state: 'failed', hasUnconfirmedMessage: true, ...countTexts(0, 3) },
+  ],
   ['expired texts', 'not_sent', { state: 'failed', phase: 'archived', ...countTexts(0, 3) }],
   ['an SOS with no contacts', 'not_sent', { type: 'sos', state: 'failed' }],
   [

@@ -9,6 +9,7 @@ export type IncidentOutcome =
   | 'sent'
   | 'sent_without_call'
   | 'partial'
+  | 'unconfirmed'
   | 'not_sent_yet'
   | 'not_sent'
   | 'dialer_opened'
@@ -34,6 +35,7 @@ function getTextOutcome(incident: IncidentSummary): IncidentOutcome {
     return incident.type === 'sos' && !incident.hasStartedCall ? 'sent_without_call' : 'sent';
   }
   if (incident.sentInitialMessageCount > 0) return 'partial';
+  if (incident.hasUnconfirmedMessage) return 'unconfirmed';
   return incident.phase === 'active' && !isEndedByDriver(incident) ? 'not_sent_yet' : 'not_sent';
 }
 

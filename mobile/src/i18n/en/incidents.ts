@@ -19,6 +19,7 @@ export const incidents = {
     sent: 'Sent',
     sent_without_call: 'Sent, no call',
     partial: '{{sent}} of {{total}} sent',
+    unconfirmed: 'Unconfirmed',
     not_sent_yet: 'Not sent yet',
     not_sent: 'Not sent',
     dialer_opened: 'Dialer opened',
@@ -30,7 +31,7 @@ export const incidents = {
   },
   pending: {
     title: 'Some texts haven’t gone out',
-    body: 'See who is still waiting.',
+    body: 'Open the alert to see its status.',
     action: 'View',
   },
   location: {

@@ -22,6 +22,7 @@ export const incidents: Translation<typeof english> = {
     sent: 'Enviado',
     sent_without_call: 'Enviado, sin llamada',
     partial: 'Enviado a {{sent}} de {{total}}',
+    unconfirmed: 'Sin confirmar',
     not_sent_yet: 'Aún sin enviar',
     not_sent: 'No enviado',
     dialer_opened: 'Marcador abierto',
@@ -33,7 +34,7 @@ export const incidents: Translation<typeof english> = {
   },
   pending: {
     title: 'Hay mensajes sin enviar',
-    body: 'Mira quién sigue esperando.',
+    body: 'Abre la alerta para ver su estado.',
     action: 'Ver',
   },
   location: {

@@ -11,6 +11,7 @@ const OUTCOME_STYLES: Record<IncidentOutcome, Omit<StatusBadgeProps, 'label'>> =
   sent: { tone: 'success', icon: 'check' },
   sent_without_call: { tone: 'warning' },
   partial: { tone: 'warning' },
+  unconfirmed: { tone: 'warning' },
   not_sent_yet: { tone: 'warning' },
   not_sent: { tone: 'critical' },
   dialer_opened: { tone: 'neutral' },
