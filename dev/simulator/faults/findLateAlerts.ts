@@ -64,18 +64,20 @@ function findLateAlertsTo(input: InvariantInput, to: string): string[] {
       ...CHANNELS.map((channel) => getDeadlineMs(input, alert, channel, to)),
     );
     if (!isRequiredAt(input, alert, deadlineMs)) continue;
-    // A native text does not name its incident, so each one can satisfy only one alert.
-    const submission = [...submissions].find(
-      ({ atMs, incidentId }) =>
-        atMs >= alert.receivedAtMs &&
-        atMs <= deadlineMs &&
-        [null, alert.incidentId].includes(incidentId),
+    const candidates = [...submissions].filter(
+      ({ atMs }) => atMs >= alert.receivedAtMs && atMs <= deadlineMs,
     );
-    if (submission) submissions.delete(submission);
-    else
+    // A native text does not name its incident, so each one can satisfy only one alert.
+    const submission =
+      candidates.find(({ incidentId }) => incidentId === alert.incidentId) ??
+      candidates.find(({ channel }) => channel === 'native_sms');
+    if (submission) {
+      submissions.delete(submission);
+    } else {
       failures.push(
         `crash at ${alert.receivedAtMs} ms was not submitted to ${to} by ${deadlineMs} ms`,
       );
+    }
   }
   return failures;
 }

@@ -75,3 +75,18 @@ test('ignores a repeat after 15 minutes when the clock has jumped a day forward'
 
   expect(violations).toEqual([]);
 });
+
+test('submits two resumed crashes to one contact through different channels', async () => {
+  const violations = await checkEvents([
+    { atMs: 0, type: 'set_cellular_available', available: false },
+    { atMs: 0, type: 'set_internet_available', available: false },
+    { atMs: 1000, ...CRASH },
+    { atMs: 21_500, ...CRASH, hex: formatHex(buildPacket({ uptimeMs: 621_500 })) },
+    { atMs: 22_000, type: 'kill_process' },
+    { atMs: 23_000, type: 'set_cellular_available', available: true },
+    { atMs: 23_000, type: 'set_internet_available', available: true },
+    { atMs: 422_000, type: 'start_process' },
+  ]);
+
+  expect(violations).toEqual([]);
+});

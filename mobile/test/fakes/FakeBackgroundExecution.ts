@@ -38,7 +38,7 @@ export class FakeBackgroundExecution implements BackgroundExecution {
 
   async startIncidentTask(notification: ServiceNotification): Promise<void> {
     this.assertCanStart();
-    this.incidentNotification = notification;
+    this.incidentNotification ??= notification;
   }
 
   async stopIncidentTask(): Promise<void> {
