@@ -7,7 +7,7 @@ import { MAYA_NUMBER } from '../../test/builders';
 import { createTestRuntime } from '../../test/createTestRuntime';
 import { encodePacket } from '../../test/fakes/encodePacket';
 import { mockAppState } from '../../test/mockAppState';
-import { monitor } from '../../test/mockNativeBle';
+import { monitor, nativeBle } from '../../test/mockNativeBle';
 import { createRuntime } from '../runtime/createRuntime';
 import { createPhoneAdapters } from './createPhoneAdapters';
 
@@ -62,7 +62,7 @@ function createNativeClock(clock) {
   };
 }
 
-function createAndroidModules() {
+function createAndroidModules(hasBluetoothPermission) {
   const smsListeners = {};
   const resolveAtOnce = async () => undefined;
   return {
@@ -75,13 +75,15 @@ function createAndroidModules() {
     },
     DirectCall: {},
     MonitoringService: {
-      canStartService: () => true,
+      canStartService: () => hasBluetoothPermission,
+      consumeCallRequest: () => false,
       startService: resolveAtOnce,
       isRunning: () => true,
     },
     PhoneStatus: {
       getNetworkCountry: () => 'us',
-      isLocked: () => true,
+      isLocked: jest.fn(() => true),
+      addListener: jest.fn(),
       isUnusedAppResetEnabled: () => false,
       canUseFullScreenIntent: () => true,
       getPermissions: async () => GRANTED,
@@ -99,12 +101,15 @@ function createAndroidModules() {
 }
 
 /** The phone's adapters over stand-ins for native code. Storage and the server are the usual fakes. */
-async function startLockedPhone() {
+async function startLockedPhone({ hasBluetoothPermission = true } = {}) {
   const { phone, clock } = await createTestRuntime({ platform: Platform.OS });
   const iosModules = { BluetoothAuthorization: { getPermissionState: () => 'granted' } };
-  Object.assign(mockModules, Platform.OS === 'android' ? createAndroidModules() : iosModules);
+  Object.assign(
+    mockModules,
+    Platform.OS === 'android' ? createAndroidModules(hasBluetoothPermission) : iosModules,
+  );
   mockModules.MonotonicClock = createNativeClock(clock);
-  mockAppState('background');
+  const setAppState = mockAppState('background');
   Battery.getPowerStateAsync.mockResolvedValue({ batteryLevel: 0.8 });
   Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
   Location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
@@ -128,7 +133,7 @@ async function startLockedPhone() {
   });
   await runtime.start();
   await clock.advanceTime(1000);
-  return { runtime, clock };
+  return { runtime, clock, setAppState };
 }
 
 test('turns a BLE notification into sent texts, in the background and with no React tree', async () => {
@@ -152,3 +157,26 @@ test('turns a BLE notification into sent texts, in the background and with no Re
   expect(messageText).toContain('37.42210,-122.08410 (+/-8 m) Shoreline Blvd');
   expect(logWarning).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  test('does not connect to the paired device without the Bluetooth permission', async () => {
+    nativeBle.connectToDevice.mockClear();
+
+    const { runtime } = await startLockedPhone({ hasBluetoothPermission: false });
+
+    expect(nativeBle.connectToDevice).not.toHaveBeenCalled();
+    expect(runtime.appStore.getState().device.state).toBe('disconnected');
+  });
+
+  test('clears the lock state when the keyguard closes after the activity has resumed', async () => {
+    const { runtime, setAppState } = await startLockedPhone();
+    const [, emitUnlock] = mockModules.PhoneStatus.addListener.mock.lastCall;
+    setAppState('active');
+    expect(runtime.appStore.getState().isLocked).toBe(true);
+
+    mockModules.PhoneStatus.isLocked.mockReturnValue(false);
+    emitUnlock();
+
+    expect(runtime.appStore.getState().isLocked).toBe(false);
+  });
+}

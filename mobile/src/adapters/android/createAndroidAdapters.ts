@@ -17,7 +17,9 @@ import type { PlatformAdapters } from '../PlatformAdapters';
 import { randomSource } from '../randomSource';
 import { createAndroidAlarm } from './alarm';
 import { createAndroidBackgroundExecution } from './backgroundExecution';
+import { addLocationPrompts, addPermissionState } from './blePrerequisites';
 import { addWakeLocks } from './bleWakeLocks';
+import { ANDROID_12_API_LEVEL } from './permissions';
 import { createAndroidPhoneSystem } from './phoneSystem';
 import { createSmsSender } from './smsSender';
 
@@ -30,12 +32,16 @@ export function createAndroidAdapters(clock: Clock, logger: Logger): PlatformAda
   const wakeLocks = loadWakeLocks();
   const incidentTask = createIncidentTask(clock);
   const smsSender = createSmsSender(loadSilentSms(), randomSource);
+  const ble = addWakeLocks(
+    addPermissionState(createBleTransport(clock, logger), () => service.canStartService()),
+    wakeLocks,
+  );
 
   return {
     platform: 'android',
     alarm: createAndroidAlarm(nativeAlarm, clock, logger),
     background: createAndroidBackgroundExecution({ service, wakeLocks, incidentTask, clock }),
-    ble: addWakeLocks(createBleTransport(clock, logger), wakeLocks),
+    ble: apiLevel < ANDROID_12_API_LEVEL ? addLocationPrompts(ble) : ble,
     dialer: createDialer(loadDirectCall()),
     location: {
       getCurrentFix,

@@ -5,6 +5,8 @@ import type { PhoneStatusModule } from '../../../modules/phone-status';
 import type { PermissionName, PermissionState } from '../../domain/phoneStatus';
 import { requestBackgroundLocation, toPermissionState } from '../phoneStatus';
 
+export const ANDROID_12_API_LEVEL = 31;
+
 /** The manifest permissions behind each prompt, and the API level that introduced the prompt. */
 const RUNTIME_PERMISSIONS = {
   bluetooth: { minApiLevel: 31, names: ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT'] },

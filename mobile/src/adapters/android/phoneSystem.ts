@@ -9,9 +9,8 @@ import type { SmsSender } from '../../interfaces/SmsSender';
 import { isInForeground, observeForeground } from '../foreground';
 import { getLocaleInfo } from '../locale';
 import { readSharedStatus } from '../phoneStatus';
-import { createAndroidPermissions } from './permissions';
+import { ANDROID_12_API_LEVEL, createAndroidPermissions } from './permissions';
 
-const ANDROID_12_API_LEVEL = 31;
 const ENABLE_BLUETOOTH_ACTION = 'android.bluetooth.adapter.action.REQUEST_ENABLE';
 const AUTO_REVOKE_ACTION = 'android.intent.action.AUTO_REVOKE_PERMISSIONS';
 const SYSTEM_WIDE_PAGES: SettingsPage[] = ['bluetooth', 'location', 'network'];
@@ -85,6 +84,15 @@ export function createAndroidPhoneSystem(dependencies: Dependencies): PhoneSyste
       );
     },
     isInForeground,
-    observeForeground,
+    // The activity can resume before the keyguard is gone, and stays resumed when the phone is
+    // unlocked over an alert. Each unlock repeats the state, so that the lock is read again.
+    observeForeground(listener) {
+      const subscription = nativeStatus.addListener('onUnlock', () => listener(isInForeground()));
+      const stopObservingForeground = observeForeground(listener);
+      return () => {
+        subscription.remove();
+        stopObservingForeground();
+      };
+    },
   };
 }
