@@ -94,7 +94,6 @@ function canTextContact({ recipients }: ReadinessInput): boolean {
   return recipients.some(({ role, route }) => role === 'contact' && route !== null);
 }
 
-/** Android reports the radio as `on` even when the app has no Bluetooth permission. */
 function isBluetoothUnavailable({ bluetoothState, phoneStatus }: ReadinessInput): boolean {
   if (phoneStatus !== null && phoneStatus.permissions.bluetooth !== 'granted') return true;
   return bluetoothState !== 'on' && bluetoothState !== 'unknown';

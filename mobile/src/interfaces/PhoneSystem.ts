@@ -10,5 +10,6 @@ export interface PhoneSystem {
   requestPermission(name: PermissionName): Promise<void>;
   openSettings(page: SettingsPage): Promise<void>;
   isInForeground(): boolean;
+  /** On Android it also repeats the current state after each unlock. */
   observeForeground(listener: (isInForeground: boolean) => void): Unsubscribe;
 }
