@@ -88,6 +88,15 @@ it.each([
   );
 });
 
+it('omits the attempt that is in flight', () => {
+  const attempt = buildDelivery({ status: 'queued' });
+  const message = buildMessage({
+    openAttempt: { deliveryId: attempt.id, submittedAt: attempt.at },
+  });
+
+  expect(listResults({ messages: [message], deliveries: [attempt] })).toEqual([]);
+});
+
 it('omits a queued attempt once its text is sent', () => {
   const deliveries = [buildDelivery({ status: 'queued' })];
 

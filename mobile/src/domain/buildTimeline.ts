@@ -3,6 +3,7 @@ import { INCIDENT_LIFETIME_MS, type IncidentRecord } from './incident';
 import { getCalls } from './incidentQueries';
 import {
   isInitialMessage,
+  isPending,
   isRetraction,
   isSent,
   isSupplement,
@@ -80,12 +81,13 @@ function getTextPurpose(message: OutgoingMessage): TextPurpose {
   return isRetraction(message) ? 'retraction' : 'location_update';
 }
 
-/** Null for an attempt that the message's own `sent` event covers. */
+/** Null for an attempt that is in flight, or that the message's own `sent` event covers. */
 function getAttemptResult(attempt: Delivery, message: OutgoingMessage): TextResult | null {
   if (attempt.status === 'failed') {
     return attempt.failureReason === 'no_result' ? 'unconfirmed' : 'failed';
   }
-  return isSent(message) ? null : 'unconfirmed';
+  const isInFlight = isPending(message) && message.openAttempt?.deliveryId === attempt.id;
+  return isInFlight || isSent(message) ? null : 'unconfirmed';
 }
 
 function listTextEvents(message: OutgoingMessage, deliveries: Delivery[]): TimelineEvent[] {

@@ -36,7 +36,7 @@ export function IncidentRow({ item }: { item: IncidentItem }): ReactElement {
       style={[
         styles.slice,
         isFirstInGroup && styles.first,
-        isLastInGroup && styles.last,
+        isLastInGroup ? styles.last : styles.overlap,
         { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
     >
@@ -56,6 +56,8 @@ export function IncidentRow({ item }: { item: IncidentItem }): ReactElement {
 
 const styles = StyleSheet.create({
   slice: { paddingHorizontal: SPACING.lg, borderLeftWidth: 1, borderRightWidth: 1 },
+  // The list rounds each row's position, which can open a gap between slices.
+  overlap: { paddingBottom: 1, marginBottom: -1 },
   first: {
     borderTopWidth: 1,
     borderTopLeftRadius: CORNER_RADIUS.card,
