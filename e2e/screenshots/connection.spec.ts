@@ -41,8 +41,10 @@ test(
 test(
   'device problems',
   captureState({
-    arrange: (app) =>
-      openConnection(app, { deviceBatteryPct: 9, isDevicePowered: false, phoneBatteryPct: 8 }),
+    arrange: async (app) => {
+      await app.changeSettings({ deviceBatteryPct: 9 });
+      await openConnection(app, { isDevicePowered: false, phoneBatteryPct: 8 });
+    },
     expectedText: 'Device not connected',
   }),
 );

@@ -62,6 +62,19 @@ test(
       await app.pressButton('Get started');
       await app.pressButton('Allow: Bluetooth');
     },
+    expectedText: 'Allowed',
+  }),
+);
+
+test(
+  'iphone guidance',
+  captureState({
+    platform: 'ios',
+    driver: null,
+    arrange: async (app) => {
+      await app.pressButton('Get started');
+      await app.pressButton('Continue');
+    },
     expectedText: 'What an iPhone can’t do by itself',
   }),
 );

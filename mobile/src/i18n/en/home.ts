@@ -8,7 +8,7 @@ export const home = {
     bluetooth_unavailable: { title: 'Not protected', caption: 'Crash alerts need Bluetooth' },
     out_of_range: { title: 'Out of range', caption: 'Crash alerts resume near your car' },
     no_contacts: { title: 'Not protected yet', caption: 'Add a contact so someone hears' },
-    no_route: { title: 'Not protected', caption: 'Your contacts can’t be texted right now' },
+    no_route: { title: 'Not protected', caption: 'We can’t text your contacts' },
   },
   device: {
     none: 'No device',

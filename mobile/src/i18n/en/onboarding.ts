@@ -14,16 +14,17 @@ export const onboarding = {
     messaging: 'We text your location for you',
     start: 'Get started',
   },
-  permissions: { title: 'Let Mileflare act for you' },
+  permissions: { title: 'Let Mileflare act\u00a0for\u00a0you' },
+  iphone: { title: 'About your iPhone', acknowledge: 'Got it' },
   pairing: { skip: 'Pair later' },
-  profile: { title: 'Who should they look for?' },
+  profile: { title: 'Who should they look\u00a0for?' },
   contact: {
     title: 'Who should we tell?',
     description:
       'They get your location after a crash or an SOS press. Pick someone who answers fast.',
   },
   test: {
-    title: 'Try it before you need it',
+    title: 'Try it before you\u00a0need\u00a0it',
     description: 'Practice cancelling once, so a false alarm never catches you off guard.',
     alarm: { title: 'The real alarm sounds', body: 'It’s loud, so try it while parked' },
     dryRun: { title: 'Nothing is sent', body: 'Nobody is texted or called' },

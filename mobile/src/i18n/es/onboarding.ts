@@ -18,6 +18,7 @@ export const onboarding: Translation<typeof english> = {
     start: 'Empezar',
   },
   permissions: { title: 'Deja que Mileflare actúe por ti' },
+  iphone: { title: 'Sobre tu iPhone', acknowledge: 'Entendido' },
   pairing: { skip: 'Vincular más tarde' },
   profile: { title: '¿A quién deben buscar?' },
   contact: {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 
 async function openPermissions(options = {}) {
   const app = await renderApp({ isFreshInstall: true, ...options });
@@ -93,16 +94,28 @@ describe('on iOS', () => {
   });
 
   it('says that an unconscious driver reaches contacts only', async () => {
-    await openPermissions({ platform: 'ios' });
+    const app = await openPermissions({ platform: 'ios' });
+
+    await app.pressButton('Continue');
 
     expect(screen.getByText(/unconscious, only your contacts are alerted/)).toBeOnTheScreen();
   });
 
   it('covers Driving Focus, Silent mode and swiping the app away', async () => {
-    await openPermissions({ platform: 'ios' });
+    const app = await openPermissions({ platform: 'ios' });
+
+    await app.pressButton('Continue');
 
     expect(screen.getByText('Turn off Driving Focus')).toBeOnTheScreen();
     expect(screen.getByText('Leave Silent mode off')).toBeOnTheScreen();
     expect(screen.getByText('Don’t swipe Mileflare away')).toBeOnTheScreen();
+  });
+
+  it('repeats the guidance on the Permissions screen', async () => {
+    const app = await renderApp({ platform: 'ios' });
+
+    await app.runAction(() => navigationRef.navigate('Permissions'));
+
+    expect(screen.getByText('What an iPhone can’t do by itself')).toBeOnTheScreen();
   });
 });

@@ -10,12 +10,11 @@ import { findProblem } from '../../domain/readinessProblems';
 import { useAppState } from '../../hooks/useAppState';
 import { selectReadiness } from '../../runtime/selectors';
 import { AndroidSettings } from './AndroidSettings';
-import { IphoneGuidance } from './IphoneGuidance';
 import { PermissionRow } from './PermissionRow';
 import { useChecksOnFocus } from './useChecksOnFocus';
 import { useProblemDescriber } from './useProblemDescriber';
 
-/** The permission list and the platform's guidance, as children of a `Screen`. */
+/** The permissions and system settings that the driver can grant, as children of a `Screen`. */
 export function PermissionsPanel(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
@@ -55,7 +54,7 @@ export function PermissionsPanel(): ReactElement {
           message={t('connection.permissions.smsRestricted.message')}
         />
       )}
-      {runtime.platform === 'ios' ? <IphoneGuidance /> : <AndroidSettings readiness={readiness} />}
+      <AndroidSettings readiness={readiness} />
     </>
   );
 }

@@ -16,6 +16,8 @@ export interface SetupStepProps {
   title: string;
   description?: string;
   footer: ReactNode;
+  /** Defaults to the navigator's `goBack`. */
+  onBack?: () => void;
   onSkip: () => void;
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ export function SetupStep({
   title,
   description,
   footer,
+  onBack,
   onSkip,
   children,
 }: SetupStepProps): ReactElement {
@@ -38,7 +41,7 @@ export function SetupStep({
           <IconButton
             icon="chevron-left"
             accessibilityLabel={t('common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={onBack ?? (() => navigation.goBack())}
           />
           <SetupProgress step={step} />
           <Button label={t('onboarding.skip')} variant="text" size="small" onPress={onSkip} />

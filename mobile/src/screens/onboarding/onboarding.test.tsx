@@ -46,7 +46,7 @@ describe('step navigation', () => {
   it('resumes at the same step after a restart', async () => {
     const app = await renderApp({ isFreshInstall: true });
     await app.pressButton('Get started');
-    await app.pressButton('Continue');
+    await app.pressButton('Skip');
 
     await app.restartProcess();
 
