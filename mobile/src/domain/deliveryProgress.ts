@@ -37,11 +37,6 @@ export function isRetrying(message: OutgoingMessage): boolean {
   return message.nextAttemptAt !== null;
 }
 
-/** Whether an attempt other than the one in flight may have sent the text. */
-export function hasUnconfirmedAttempt(message: OutgoingMessage): boolean {
-  return message.unconfirmedAttemptCount > (message.openAttempt === null ? 0 : 1);
-}
-
 export function getMessageProgress(message: OutgoingMessage): MessageProgress {
   if (message.status === 'sent' || message.status === 'delivered') return message.status;
   if (message.composerOpenedAt !== null) return 'composer_opened';

@@ -1,6 +1,7 @@
 import type { Delivery } from './delivery';
 import type { Incident, IncidentRecord, IncidentSummary } from './incident';
 import {
+  hasUnconfirmedAttempt,
   isInitialMessage,
   isPending,
   isSent,
@@ -49,7 +50,8 @@ export function summarizeIncident(record: IncidentRecord): IncidentSummary {
     initialMessageCount: initialMessages.length,
     sentInitialMessageCount: initialMessages.filter(isSent).length,
     hasUnconfirmedMessage: initialMessages.some(
-      (message) => !isSent(message) && mayHaveBeenSent(message),
+      (message) =>
+        !isSent(message) && (hasUnconfirmedAttempt(message) || message.composerOpenedAt !== null),
     ),
     hasStartedCall: hasStartedCall(record),
   };

@@ -125,6 +125,11 @@ export function isSent(message: OutgoingMessage): boolean {
   return message.status === 'sent' || message.status === 'delivered';
 }
 
+/** Whether an attempt other than the one in flight may have sent the text. */
+export function hasUnconfirmedAttempt(message: OutgoingMessage): boolean {
+  return message.unconfirmedAttemptCount > (message.openAttempt === null ? 0 : 1);
+}
+
 export function mayHaveBeenSent(message: OutgoingMessage): boolean {
   return (
     isSent(message) || message.unconfirmedAttemptCount > 0 || message.composerOpenedAt !== null

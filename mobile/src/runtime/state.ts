@@ -40,6 +40,8 @@ export const EMPTY_DRIVER_DATA: DriverData = {
 export interface AppState extends DriverData {
   /** `failed`: stored data could not be read. Loading is retried, and alerts still run. */
   storageStatus: 'loading' | 'ready' | 'failed';
+  /** True from "Delete all my data" until both of the phone's stores are erased. */
+  isErasurePending: boolean;
   isServerDeletionPending: boolean;
   /** Increases whenever the stored incident history changes. */
   historyVersion: number;
@@ -64,6 +66,7 @@ export function createInitialAppState(regionInfo: RegionInfo): AppState {
   return {
     ...EMPTY_DRIVER_DATA,
     storageStatus: 'loading',
+    isErasurePending: false,
     isServerDeletionPending: false,
     historyVersion: 0,
     bluetoothState: 'unknown',

@@ -66,10 +66,14 @@ export class IncidentRepository {
       inArray(messages.kind, INITIAL_MESSAGE_KINDS),
     );
     const isSentInitial = and(isInitial, inArray(messages.status, ['sent', 'delivered']));
+    const openAttemptCount = sql`(json_type(${messages.openAttempt}) is 'object')`;
     const isUnconfirmedInitial = and(
       isInitial,
       isNull(messages.sentAt),
-      or(gt(messages.unconfirmedAttemptCount, 0), isNotNull(messages.composerOpenedAt)),
+      or(
+        gt(messages.unconfirmedAttemptCount, openAttemptCount),
+        isNotNull(messages.composerOpenedAt),
+      ),
     );
     const isStartedCall = and(
       eq(deliveries.incidentId, incidents.id),

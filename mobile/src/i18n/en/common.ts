@@ -34,6 +34,11 @@ export const common = {
     message:
       'Crash alerts may not reach your contacts until we can. We keep trying. If this lasts, free up some storage and restart your phone.',
   },
+  erasureFailure: {
+    title: 'Your data isn’t fully deleted yet',
+    message:
+      'Alerts have stopped, but your phone’s storage isn’t responding. We keep trying. If this lasts, restart your phone.',
+  },
   renderError: {
     title: 'This screen stopped working',
     message: 'Your data is safe, and any alert in progress keeps going.',

@@ -37,6 +37,11 @@ export const common: Translation<typeof english> = {
     message:
       'Mientras tanto, puede que las alertas no lleguen a tus contactos. Seguimos intentándolo. Si continúa, libera espacio y reinicia el teléfono.',
   },
+  erasureFailure: {
+    title: 'Tus datos aún no se han borrado del todo',
+    message:
+      'Las alertas se detuvieron, pero el almacenamiento del teléfono no responde. Seguimos intentándolo. Si continúa, reinicia el teléfono.',
+  },
   renderError: {
     title: 'Esta pantalla dejó de funcionar',
     message: 'Tus datos están a salvo y cualquier alerta en curso sigue adelante.',

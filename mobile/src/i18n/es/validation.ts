@@ -10,7 +10,7 @@ export const validation: Translation<typeof english> = {
   driverNameUnreadable: 'Escribe tu nombre con letras. Las alertas no admiten emojis.',
   driverNameTooLong: `Acorta tu nombre a ${PROFILE_FIELD_LIMITS.driverName} caracteres o menos.`,
   vehicleDescTooLong: `Usa ${PROFILE_FIELD_LIMITS.vehicleDesc} caracteres o menos. Basta con color, marca y modelo.`,
-  plateTooLong: `La matrícula puede tener hasta ${PROFILE_FIELD_LIMITS.plate} caracteres.`,
+  plateTooLong: `La placa puede tener hasta ${PROFILE_FIELD_LIMITS.plate} caracteres.`,
   medicalNoteTooLong: `Acorta la nota a ${PROFILE_FIELD_LIMITS.medicalNote} caracteres o menos.`,
   emergencyNumberInvalid: 'Escribe de 2 a 6 dígitos, como 911 o 112.',
   emergencySmsNumberInvalid: 'Escribe de 2 a 6 dígitos o un teléfono completo, o déjalo vacío.',

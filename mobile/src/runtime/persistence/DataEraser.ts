@@ -11,7 +11,6 @@ import { markHistoryChanged } from './storageAccess';
 export class DataEraser {
   /** Once true, nothing that was stored before may be loaded. */
   hasDeletedData = false;
-  private isErasurePending = false;
 
   constructor(
     private readonly context: RuntimeContext,
@@ -41,19 +40,18 @@ export class DataEraser {
 
   private eraseMemory(): void {
     const { appStore, database, incidents } = this.context;
-    this.isErasurePending = true;
     database.writable = null;
     this.hasDeletedData = true;
     this.serverEraser.cancelIncidentErasures();
     // Android still counts the latest submissions, which hold no personal data.
     const { nativeSubmissions } = incidents.getJournal();
     incidents.store.setState({ incidents: [], journal: { ...EMPTY_JOURNAL, nativeSubmissions } });
-    appStore.setState(EMPTY_DRIVER_DATA);
+    appStore.setState({ ...EMPTY_DRIVER_DATA, isErasurePending: true });
   }
 
   private async eraseStorage(): Promise<void> {
     const { appStore, database, incidents, secrets } = this.context;
-    if (!this.isErasurePending) return;
+    if (!appStore.getState().isErasurePending) return;
     // Each store is erased even when the other fails, and then makes the next start erase the other:
     // the database by having no `isInitialized`, and the secure store by `isErasurePending`.
     const [, retiredTokens] = await Promise.all([
@@ -64,11 +62,10 @@ export class DataEraser {
     repositories.settings.saveSettings({ isInitialized: true });
     await secrets.saveSecret('isErasurePending', null);
 
-    this.isErasurePending = false;
     database.writable = repositories;
     this.token.restoreToken(null);
     this.serverEraser.eraseInstallations(retiredTokens);
-    appStore.setState({ storageStatus: 'ready' });
+    appStore.setState({ storageStatus: 'ready', isErasurePending: false });
     markHistoryChanged(this.context);
     incidents.notifySubscribers();
   }

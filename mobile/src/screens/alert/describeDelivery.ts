@@ -4,14 +4,18 @@ import type { StatusHeaderProps } from '../../components/StatusHeader';
 import {
   getCurrentMessages,
   getDeliveryProgress,
-  hasUnconfirmedAttempt,
   isRetrying,
   isWaitingForService,
   type DeliveryProgress,
 } from '../../domain/deliveryProgress';
 import type { EmergencyNumbers } from '../../domain/emergencyNumbers';
 import type { IncidentRecord } from '../../domain/incident';
-import { isRetraction, isSent, type OutgoingMessage } from '../../domain/outgoingMessage';
+import {
+  hasUnconfirmedAttempt,
+  isRetraction,
+  isSent,
+  type OutgoingMessage,
+} from '../../domain/outgoingMessage';
 import { formatClockTime } from '../../domain/time';
 import { formatRecipientNames } from '../../i18n/formatters';
 

@@ -4,11 +4,10 @@ import type { StatusBadgeProps } from '../../components/StatusBadge';
 import {
   getAttemptCount,
   getMessageProgress,
-  hasUnconfirmedAttempt,
   isRetrying,
   type MessageProgress,
 } from '../../domain/deliveryProgress';
-import { isSent, type OutgoingMessage } from '../../domain/outgoingMessage';
+import { hasUnconfirmedAttempt, isSent, type OutgoingMessage } from '../../domain/outgoingMessage';
 import { formatClockTime, SECOND_MS, type Timestamp } from '../../domain/time';
 import { joinDetails } from '../../i18n/formatters';
 
