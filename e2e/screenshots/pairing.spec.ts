@@ -122,3 +122,16 @@ test(
     expectedText: 'stays paired for now',
   }),
 );
+
+test(
+  'not found with location blocked',
+  captureState({
+    driver,
+    arrange: async (app) => {
+      await app.changeSettings({ isDevicePowered: false });
+      await changePermissions(app, { location: 'blocked' });
+      await openPairing(app, 20_000);
+    },
+    expectedText: 'Older phones need location access',
+  }),
+);

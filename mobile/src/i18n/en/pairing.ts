@@ -45,6 +45,7 @@ export const pairing = {
     paired: { title: 'Device paired', body: 'It reconnects by itself on every drive.' },
   },
   tips: {
+    location: 'Older phones need location access to search',
     power: { title: 'Is it powered?', body: 'Plug it in and switch the ignition on' },
     distance: { title: 'Are you close enough?', body: 'Sit in the car with your phone' },
     otherPhone: {

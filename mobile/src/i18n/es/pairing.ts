@@ -51,6 +51,7 @@ export const pairing: Translation<typeof english> = {
     },
   },
   tips: {
+    location: 'Los teléfonos antiguos necesitan la ubicación para buscar',
     power: { title: '¿Tiene corriente?', body: 'Enchúfalo y enciende tu auto' },
     distance: { title: '¿Estás cerca?', body: 'Siéntate en el auto con tu teléfono' },
     otherPhone: {

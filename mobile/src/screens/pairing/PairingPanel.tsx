@@ -2,14 +2,13 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import { usePairingState } from '../../hooks/usePairingState';
 import { SPACING } from '../../theme/metrics';
 import { DeviceHero } from './DeviceHero';
 import { PairedDeviceCard } from './PairedDeviceCard';
 import { PairingMessage } from './PairingMessage';
 import { ScanResults } from './ScanResults';
+import { SearchTips } from './SearchTips';
 import type { PairingView } from './usePairingSession';
 
 const HERO_PROPS: Record<Exclude<PairingView, 'scanning'>, ComponentProps<typeof DeviceHero>> = {
@@ -22,12 +21,6 @@ const HERO_PROPS: Record<Exclude<PairingView, 'scanning'>, ComponentProps<typeof
   save_failed: { tone: 'critical', icon: 'x' },
   paired: { tone: 'success', icon: 'check' },
 };
-
-const SEARCH_TIPS = [
-  { name: 'power', icon: 'power' },
-  { name: 'distance', icon: 'smartphone' },
-  { name: 'otherPhone', icon: 'bluetooth' },
-] as const;
 
 /** The body of both pairing screens, as children of a `Screen`. */
 export function PairingPanel({ view }: { view: PairingView }): ReactElement {
@@ -42,18 +35,7 @@ export function PairingPanel({ view }: { view: PairingView }): ReactElement {
         body={t(`pairing.views.${view}.body`)}
       />
       {view === 'paired' && <PairedDeviceCard />}
-      {view === 'not_found' && (
-        <RowGroup>
-          {SEARCH_TIPS.map(({ name, icon }) => (
-            <Row
-              key={name}
-              icon={icon}
-              title={t(`pairing.tips.${name}.title`)}
-              subtitle={t(`pairing.tips.${name}.body`)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {view === 'not_found' && <SearchTips />}
     </View>
   );
 }

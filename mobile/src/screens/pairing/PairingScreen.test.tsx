@@ -27,6 +27,21 @@ describe('scanning', () => {
     expect(within(row).getByText('Mileflare 4F21')).toBeOnTheScreen();
   });
 
+  it('offers the settings after an empty Android scan with location blocked', async () => {
+    const app = await renderApp({
+      platform: 'android',
+      isPaired: false,
+      configurePhone: (phone) => phone.system.setPermission('location', 'blocked'),
+    });
+    app.phone.device.setAvailable(false);
+    await app.pressButton('Pair');
+    await app.advanceTime(20_000);
+
+    await app.pressButton(/Settings: Older phones need location access/);
+
+    expect(app.phone.system.openedSettings).toEqual(['app']);
+  });
+
   it('stops when the driver leaves the screen', async () => {
     const app = await openPairing();
 
