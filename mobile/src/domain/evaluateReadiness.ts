@@ -99,13 +99,14 @@ function isBluetoothUnavailable({ bluetoothState, phoneStatus }: ReadinessInput)
   return bluetoothState !== 'on' && bluetoothState !== 'unknown';
 }
 
-function getProtectionStatus(input: ReadinessInput): ProtectionStatus {
+function getProtectionStatus(input: ReadinessInput, problems: ReadinessCheck[]): ProtectionStatus {
   if (input.device === null) return 'no_device';
   if (isBluetoothUnavailable(input)) return 'bluetooth_unavailable';
   if (!input.recipients.some(({ role }) => role === 'contact')) return 'no_contacts';
   if (input.phoneStatus === null) return 'checking';
   if (!isDeviceReporting(input)) return 'out_of_range';
-  return canTextContact(input) ? 'protected' : 'no_route';
+  if (!canTextContact(input)) return 'no_route';
+  return problems.some(({ result }) => result === 'critical') ? 'limited' : 'protected';
 }
 
 export function evaluateReadiness(input: ReadinessInput): Readiness {
@@ -121,5 +122,5 @@ export function evaluateReadiness(input: ReadinessInput): Readiness {
     ...checks.filter(({ result }) => result === 'critical'),
     ...checks.filter(({ result }) => result === 'warning'),
   ];
-  return { status: getProtectionStatus(input), checks, problems };
+  return { status: getProtectionStatus(input, problems), checks, problems };
 }

@@ -36,6 +36,8 @@ export interface ReadinessCheck {
 
 export type ProtectionStatus =
   | 'protected'
+  /** A contact would be texted, but another function, such as location, is lost. */
+  | 'limited'
   | 'checking'
   | 'no_device'
   | 'bluetooth_unavailable'

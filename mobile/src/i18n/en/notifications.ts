@@ -70,6 +70,10 @@ export const notifications = {
   },
   monitoring: {
     protected: { title: 'You’re protected', body: 'Your device is connected.' },
+    limited: {
+      title: 'Partly protected',
+      body: 'Some functions are off. Open Mileflare to fix them.',
+    },
     checking: { title: 'Mileflare is starting', body: 'Checking your device and phone.' },
     bluetooth_unavailable: {
       title: 'Crash alerts are off',

@@ -74,6 +74,10 @@ export const notifications: Translation<typeof english> = {
   },
   monitoring: {
     protected: { title: 'Tienes protección', body: 'Tu dispositivo está conectado.' },
+    limited: {
+      title: 'Protección parcial',
+      body: 'Hay funciones desactivadas. Abre Mileflare para activarlas.',
+    },
     checking: {
       title: 'Mileflare se está iniciando',
       body: 'Comprobando tu dispositivo y tu teléfono.',

@@ -90,3 +90,11 @@ test('does not connect to a forgotten device after a restart', async () => {
 
   expect(phone.device.isSubscribed()).toBe(false);
 });
+
+test('stops the radio when the results stay open for 5 minutes', async () => {
+  const { phone, advanceTime } = await startScan();
+
+  await advanceTime(300_000);
+
+  expect(phone.ble.isScanning()).toBe(false);
+});

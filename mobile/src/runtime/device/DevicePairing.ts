@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { DiscoveredDevice } from '../../domain/device';
-import { SECOND_MS } from '../../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { Unsubscribe } from '../../interfaces/Unsubscribe';
 import type { RuntimeContext } from '../RuntimeContext';
 import type { AppState, PairingState, PairingStatus } from '../state';
@@ -11,6 +11,9 @@ import { CONNECT_TIMEOUT_MS, type DeviceConnection } from './DeviceConnection';
 import { savePairedDevice } from './deviceRecord';
 
 const SCAN_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** A screen left open on its results must not keep the radio scanning. The results stay usable. */
+const MAX_SCAN_DURATION_MS = 5 * MINUTE_MS;
 
 const IDLE_STATE: PairingState = { status: 'idle', devices: [], selectedDevice: null };
 
@@ -91,8 +94,8 @@ export class DevicePairing {
   }
 
   private addDevice(device: DiscoveredDevice): void {
-    this.timer.stop();
     const { devices } = this.store.getState();
+    if (devices.length === 0) this.timer.start(MAX_SCAN_DURATION_MS, () => this.releaseRadio());
     const isKnown = devices.some(({ bleId }) => bleId === device.bleId);
     this.store.setState({
       devices: isKnown

@@ -1,5 +1,6 @@
-import { PERMISSION_NAMES, type PermissionName, type SettingsPage } from '../../domain/phoneStatus';
+import type { PermissionName, SettingsPage } from '../../domain/phoneStatus';
 import type { CheckId } from '../../domain/readinessCheck';
+import { findCheckPermission } from '../../domain/readinessProblems';
 import type { BackgroundCoordinator } from '../device/BackgroundCoordinator';
 import type { RuntimeContext } from '../RuntimeContext';
 import { runDetached } from '../support/async';
@@ -48,7 +49,7 @@ export class ProblemFixer {
   }
 
   fixProblem(checkId: CheckId): void {
-    const permissionName = PERMISSION_NAMES.find((name) => checkId === `${name}Permission`);
+    const permissionName = findCheckPermission(checkId);
     const page = SETTINGS_PAGES[checkId];
     if (permissionName) this.requestPermission(permissionName);
     else if (page) this.openSettings(page);

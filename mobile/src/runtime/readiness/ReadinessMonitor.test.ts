@@ -17,6 +17,11 @@ test.each([
     'Android has SMS but no data',
     { configurePhone: (phone) => phone.connectivity.setOnline(false) },
   ],
+  [
+    'limited',
+    'location is denied',
+    { configurePhone: (phone) => phone.system.setPermission('location', 'denied') },
+  ],
   ['no_device', 'nothing is paired', { isPaired: false }],
   ['no_contacts', 'only the emergency number would be texted', { contacts: [] }],
   [

@@ -4,19 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { TitleBar } from '../../components/TitleBar';
-import type { Readiness } from '../../domain/evaluateReadiness';
 import type { ProtectionStatus } from '../../domain/readinessCheck';
-import { getWorstResult } from '../../domain/readinessProblems';
 import { useAppState } from '../../hooks/useAppState';
 import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 import { getFirstName } from '../../i18n/formatters';
 import { selectReadiness } from '../../runtime/selectors';
 import type { Tone } from '../../theme/palettes';
 
-/** `limited`: a contact would be texted, but another function, such as location, is lost. */
-type DisplayedStatus = ProtectionStatus | 'limited';
-
-const STATUS_ICONS: Record<DisplayedStatus, { icon: IconName; tone: Tone }> = {
+const STATUS_ICONS: Record<ProtectionStatus, { icon: IconName; tone: Tone }> = {
   protected: { icon: 'shield', tone: 'success' },
   limited: { icon: 'shield', tone: 'warning' },
   checking: { icon: 'loader', tone: 'neutral' },
@@ -27,13 +22,9 @@ const STATUS_ICONS: Record<DisplayedStatus, { icon: IconName; tone: Tone }> = {
   no_route: { icon: 'shield-off', tone: 'critical' },
 };
 
-function getDisplayedStatus({ status, problems }: Readiness): DisplayedStatus {
-  return status === 'protected' && getWorstResult(problems) === 'critical' ? 'limited' : status;
-}
-
 export function ProtectionHeader(): ReactElement {
   const { t } = useTranslation();
-  const status = useAppState((state) => getDisplayedStatus(selectReadiness(state)));
+  const status = useAppState((state) => selectReadiness(state).status);
   const name = useAppState((state) => getFirstName(state.profile?.driverName ?? ''));
   const title = t(`home.status.${status}.title`);
   useScreenAnnouncement(title);
