@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPacket } from '../../test/builders';
 import { classifyDeviceEvent, decodeDeviceEvent, estimateEventTime } from './deviceEvent';
