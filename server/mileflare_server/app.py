@@ -29,7 +29,8 @@ def create_app(settings: Settings | None = None) -> Flask:
     init_database(app, settings.database_url)
     init_api(app)
     app.register_blueprint(location_routes.blueprint)
-    CORS(app, origins=settings.cors_origins)
+    if settings.cors_origins:
+        CORS(app, origins=settings.cors_origins)
     init_live_status(app, settings)
     wsgi_app = limit_sockets(app.wsgi_app, settings.max_socket_count)
     app.wsgi_app = ProxyFix(wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]

@@ -22,8 +22,11 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = database_url
-    # hide_parameters keeps texts and numbers out of logged exceptions.
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"hide_parameters": True, "pool_pre_ping": True}
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        # Keeps texts and numbers out of logged exceptions.
+        "hide_parameters": True,
+        "pool_pre_ping": database_url.startswith("postgresql"),
+    }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     with app.app_context():

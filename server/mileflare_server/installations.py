@@ -33,8 +33,10 @@ def lock_installation(token: Token) -> str:
     row for an unknown token.
     """
     new_id = generate_id()
-    installation_id: str = db.session.scalar(
-        UPSERT_INSTALLATION, {"new_id": new_id, "token_hash": token.compute_hash()}
+    installation_id: str = (
+        db.session.connection()
+        .execute(UPSERT_INSTALLATION, {"new_id": new_id, "token_hash": token.compute_hash()})
+        .scalar_one()
     )
     if installation_id == new_id:
         count_registration()

@@ -9,7 +9,7 @@ from http import HTTPStatus
 from ipaddress import IPv4Address, IPv6Network, ip_address
 
 from flask import request
-from sqlalchemy import bindparam, distinct, func, select, text
+from sqlalchemy import bindparam, distinct, func, insert, select, text
 
 from .database import db
 from .errors import ApiError
@@ -24,6 +24,7 @@ SELECT_USAGE_COUNTS = select(
         MessageUsage.recipient_hash != bindparam("recipient_hash")
     ),
 ).where(MessageUsage.installation_id == bindparam("installation_id"))
+INSERT_USAGE = insert(MessageUsage)
 UPSERT_ADDRESS_USAGE = text("""
     INSERT INTO address_usage (address_hash, installation_count, created_at)
     VALUES (:address_hash, 1, :now)
@@ -36,20 +37,16 @@ UPSERT_ADDRESS_USAGE = text("""
 def count_message(installation_id: str, recipient_hash: str) -> None:
     """Count a new message against the installation's limits."""
     settings = get_settings()
-    message_count, other_recipient_count = db.session.execute(
-        SELECT_USAGE_COUNTS, {"installation_id": installation_id, "recipient_hash": recipient_hash}
-    ).one()
+    connection = db.session.connection()
+    usage = {"installation_id": installation_id, "recipient_hash": recipient_hash}
+    message_count, other_recipient_count = connection.execute(SELECT_USAGE_COUNTS, usage).one()
     if message_count >= settings.max_messages_per_day:
         message = f"limit of {settings.max_messages_per_day} messages in 24 hours reached"
         raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "message_limit_exceeded", message)
     if other_recipient_count >= settings.max_recipients_per_day:
         message = f"limit of {settings.max_recipients_per_day} recipients in 24 hours reached"
         raise ApiError(HTTPStatus.TOO_MANY_REQUESTS, "recipient_limit_exceeded", message)
-    db.session.add(
-        MessageUsage(
-            installation_id=installation_id, recipient_hash=recipient_hash, created_at=time.time()
-        )
-    )
+    connection.execute(INSERT_USAGE, {**usage, "created_at": time.time()})
 
 
 def count_registration() -> None:

@@ -20,7 +20,7 @@ SELECT_DUE_IDS = (
     select(Message.id).where(IS_DUE).order_by(Message.next_attempt_at).limit(REQUEUE_BATCH_SIZE)
 )
 UPDATE_MESSAGE = update(Message).where(Message.id == bindparam("message_id"))
-CLAIM_MESSAGE = select(Message).from_statement(
+CLAIM_MESSAGE = (
     UPDATE_MESSAGE.where(IS_DUE).values(lease_expires_at=bindparam("expires_at")).returning(Message)
 )
 
@@ -34,11 +34,10 @@ def claim_message(message_id: str) -> Message | None:
     """Lease the message if it is due. Of any concurrent callers, only one gets the row."""
     now = time.time()
     expires_at = now + get_settings().lease_seconds
-    message: Message | None = db.session.scalar(
-        CLAIM_MESSAGE, {"message_id": message_id, "now": now, "expires_at": expires_at}
-    )
-    db.session.commit()
-    return message
+    parameters = {"message_id": message_id, "now": now, "expires_at": expires_at}
+    with db.engine.begin() as connection:
+        row = connection.execute(CLAIM_MESSAGE, parameters).mappings().one_or_none()
+    return Message(**row) if row else None
 
 
 def renew_leases(message_ids: Collection[str]) -> None:

@@ -71,7 +71,7 @@ class Settings(BaseSettings):
     smtp_username: str | None = Field(default=None, pattern="^[ -~]+$")
     smtp_password: SecretStr | None = None
     smtp_timeout_seconds: PositiveFloat = 10
-    smtp_connection_count: PositiveInt = 16
+    smtp_connection_count: PositiveInt = 32
 
     mail_from: Mailbox
     mail_subject: str = Field(default="", pattern=r"^[^\r\n]*$")

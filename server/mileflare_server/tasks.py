@@ -28,6 +28,8 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         broker_transport_options=redis_options if settings.redis_url else MEMORY_BROKER_OPTIONS,
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        # Otherwise Celery builds its unused result backend again for each greenlet.
+        result_backend_thread_safe=True,
         task_publish_retry=False,
         # Without Redis the worker runs inside gunicorn's gevent process.
         worker_pool="threads" if settings.redis_url else "gevent",

@@ -1,5 +1,6 @@
 """Entry point of a web process. Without Redis it also runs the worker, in a thread."""
 
+import gc
 import logging
 from threading import Thread
 
@@ -12,6 +13,8 @@ logging.getLogger("mileflare_server").setLevel(logging.INFO)
 
 settings = load_settings()
 app = create_app(settings)
+# Exempts the imported libraries from garbage collection, whose full runs pause every request.
+gc.freeze()
 
 if settings.redis_url is None:
     Thread(target=app.extensions["celery"].WorkController().start, daemon=True).start()

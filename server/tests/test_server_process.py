@@ -55,7 +55,7 @@ def post_until_disconnected(base_url, statuses):
 
 
 def test_sigkill_under_load_loses_no_acknowledged_message(deployment, smtp):
-    deployment.settings |= {"lease_seconds": 2}
+    deployment.settings |= {"lease_seconds": 2, "smtp_connection_count": 8}
     base_url = deployment.start()
     statuses = {}
     with ThreadPoolExecutor(24) as executor:

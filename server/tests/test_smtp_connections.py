@@ -7,7 +7,7 @@ def test_consecutive_messages_share_one_connection(client, smtp):
     client.post_sms(text="First.")
     client.post_sms(text="Second.")
 
-    assert (len(smtp.mails), len(smtp.authenticated_sessions)) == (2, 1)
+    assert (len(smtp.mails), smtp.login_count) == (2, 1)
 
 
 def test_stale_connection_is_replaced_within_the_same_attempt(client, smtp):
@@ -24,7 +24,7 @@ def test_connection_is_not_reused_after_the_idle_limit(client, smtp, monkeypatch
     client.post_sms(text="First.")
     client.post_sms(text="Second.")
 
-    assert len(smtp.authenticated_sessions) == 2
+    assert smtp.login_count == 2
 
 
 def test_unresponsive_server_times_out(build_app, smtp):
@@ -36,7 +36,7 @@ def test_unresponsive_server_times_out(build_app, smtp):
 @pytest.mark.parametrize("smtp", ["tls"], indirect=True)
 def test_implicit_tls_is_supported(client, smtp):
     assert client.post_sms().json == SENT
-    assert len(smtp.authenticated_sessions) == 1
+    assert smtp.login_count == 1
 
 
 @pytest.mark.parametrize("smtp", ["none"], indirect=True)
@@ -61,4 +61,4 @@ def test_message_stays_queued_without_a_verified_session(build_app, smtp, overri
     response = AppClient(build_app(**overrides)).post_sms()
 
     assert response.json == QUEUED
-    assert (smtp.attempt_count, smtp.authenticated_sessions) == (0, [])
+    assert (smtp.attempt_count, smtp.login_count) == (0, 0)

@@ -55,7 +55,8 @@ class SmtpListener:
         self.is_paused = False
         self.mails = []
         self.attempt_count = 0
-        self.authenticated_sessions = []
+        self.login_count = 0
+        self._open_sessions = []
         self._controller = None
 
         authority = trustme.CA()
@@ -106,7 +107,7 @@ class SmtpListener:
             self._controller = None
 
     def drop_connections(self):
-        for session in self.authenticated_sessions:
+        for session in self._open_sessions:
             if (transport := session.transport) and session.loop.is_running():
                 session.loop.call_soon_threadsafe(transport.abort)
 
@@ -134,5 +135,8 @@ class SmtpListener:
     def _authenticate_session(self, session, _state, _envelope, _mechanism, credentials):
         is_valid = credentials == (USERNAME.encode(), PASSWORD.encode())
         if is_valid:
-            self.authenticated_sessions.append(session)
+            self.login_count += 1
+            self._open_sessions = [
+                candidate for candidate in (*self._open_sessions, session) if candidate.transport
+            ]
         return AuthResult(success=is_valid, handled=False)
