@@ -14,7 +14,7 @@ import { LocationCard } from './LocationCard';
 
 const CountdownContent = memo(function CountdownContent({ incident }: IncidentProps) {
   const isCompact = useIsCompactLayout();
-  // The first frame has only the title, the number and Cancel, so that it is drawn sooner.
+  // The first frame is text only. Gestures, animations and SVG are slow to mount, and follow it.
   const hasDetails = useDeferredValue(true, false);
   const isTest = incident.type === 'test';
 
@@ -22,7 +22,7 @@ const CountdownContent = memo(function CountdownContent({ incident }: IncidentPr
     <Screen
       background={hasDetails && <CountdownGlow color={isTest ? 'testGlow' : 'countdownGlow'} />}
       contentStyle={isCompact ? styles.compactContent : styles.content}
-      footer={<CancelButton />}
+      footer={hasDetails && <CancelButton />}
     >
       <CountdownHeader isTest={isTest} />
       <CountdownTimer incident={incident} hasRing={hasDetails} />
