@@ -21,6 +21,9 @@ import { useIncidentDeletion } from './useIncidentDeletion';
 import { useIncidentPages } from './useIncidentPages';
 import { useVisibleHistory } from './useVisibleHistory';
 
+/** Points rendered beyond each edge of the viewport: about three rows. */
+const DRAW_DISTANCE = 200;
+
 function renderHistoryItem({ item }: ListRenderItemInfo<HistoryItem>): ReactElement {
   return item.type === 'header' ? <PeriodHeader item={item} /> : <IncidentRow item={item} />;
 }
@@ -94,6 +97,7 @@ export function IncidentsScreen(): ReactElement {
         renderItem={renderHistoryItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         // By default a new first row would be inserted above the viewport.
