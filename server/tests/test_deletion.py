@@ -64,7 +64,7 @@ def test_retraction_is_sent_after_its_incident_is_deleted(client, smtp):
     client.request("DELETE", "/incidents/incident-1")
 
     assert client.post_sms(text="Dana Reyes is OK.").json == SENT
-    assert smtp.texts == ["Dana Reyes is OK."]
+    assert smtp.get_texts() == ["Dana Reyes is OK."]
 
 
 @pytest.mark.parametrize(("hours", "expected_row_count"), [(47, 1), (48, 0)])

@@ -28,7 +28,7 @@ def test_message_over_the_limit_is_rejected(build_app, smtp):
     client.post_sms(text="First.")
 
     assert get_error(client.post_sms(text="Second.")) == MESSAGE_LIMIT_ERROR
-    assert smtp.texts == ["First."]
+    assert smtp.get_texts() == ["First."]
 
 
 def test_concurrent_requests_cannot_exceed_the_message_limit(build_app, smtp):
@@ -53,7 +53,7 @@ def test_reformatted_retry_of_a_failed_message_counts_once(build_app, smtp):
     smtp.replies.clear()
 
     assert client.post_sms(text="Location 37.42211,-122.08410.").json == SENT
-    assert smtp.texts == ["Location 37.42211,-122.08410."]
+    assert smtp.get_texts() == ["Location 37.42211,-122.08410."]
 
 
 def test_recipient_limit_rejects_only_new_recipients(build_app):

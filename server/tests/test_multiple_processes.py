@@ -38,7 +38,7 @@ def test_two_web_processes_and_two_workers_send_each_message_once(deployment, sm
     wait_until(lambda: all(len(events) == len(texts) for events in event_lists))
 
     assert all(future.result()["error"] is None for future in futures)
-    assert sorted(smtp.texts) == texts
+    assert sorted(smtp.get_texts()) == texts
 
 
 def test_second_worker_sends_the_message_of_a_killed_worker(deployment, smtp):
@@ -53,4 +53,4 @@ def test_second_worker_sends_the_message_of_a_killed_worker(deployment, smtp):
     smtp.is_paused = False
     wait_until(lambda: smtp.mails)
 
-    assert (smtp.attempt_count, smtp.texts) == (2, [TEXT])
+    assert (smtp.attempt_count, smtp.get_texts()) == (2, [TEXT])

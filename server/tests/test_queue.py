@@ -61,4 +61,4 @@ def test_message_is_stored_while_redis_is_down(build_app, app, smtp):
 
     run_job(app, requeue_due_messages)
 
-    assert smtp.texts == [TEXT]
+    assert smtp.get_texts() == [TEXT]

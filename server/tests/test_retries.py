@@ -26,7 +26,7 @@ def test_temporary_failure_is_retried(app, client, smtp, advance_clock, command,
     advance_clock(3)
     run_job(app, requeue_due_messages)
 
-    assert smtp.texts == [TEXT]
+    assert smtp.get_texts() == [TEXT]
 
 
 @pytest.mark.parametrize(
@@ -59,7 +59,7 @@ def test_repeated_request_requeues_a_failed_message(client, smtp):
     smtp.replies.clear()
 
     assert client.post_sms().json == SENT
-    assert smtp.texts == [TEXT]
+    assert smtp.get_texts() == [TEXT]
 
 
 def test_retry_waits_for_the_retry_delay(build_app, smtp):
@@ -94,4 +94,4 @@ def test_repeated_request_extends_the_retry_window(app, client, smtp, advance_cl
 
     run_job(app, requeue_due_messages)
 
-    assert smtp.texts == [TEXT]
+    assert smtp.get_texts() == [TEXT]

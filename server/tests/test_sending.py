@@ -25,7 +25,7 @@ def test_ascii_text_is_mailed_unencoded_on_one_line(client, smtp):
 def test_text_arrives_intact(client, smtp, text):
     client.post_sms(text=text)
 
-    assert smtp.texts == [text]
+    assert smtp.get_texts() == [text]
 
 
 def test_request_text_never_reaches_a_mail_header(client, smtp):

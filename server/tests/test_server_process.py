@@ -19,7 +19,7 @@ def test_50_concurrent_identical_requests_send_one_mail(deployment, smtp):
     wait_until(lambda: client.post_sms(base_url) == SENT)
 
     assert all(result in (QUEUED, SENT) for result in results)
-    assert (smtp.attempt_count, smtp.texts) == (1, [TEXT])
+    assert (smtp.attempt_count, smtp.get_texts()) == (1, [TEXT])
 
 
 def test_send_that_outlasts_its_lease_is_not_duplicated(deployment, smtp):
@@ -32,7 +32,7 @@ def test_send_that_outlasts_its_lease_is_not_duplicated(deployment, smtp):
     smtp.is_paused = False
     wait_until(lambda: client.post_sms(base_url) == SENT)
 
-    assert (smtp.attempt_count, smtp.texts) == (1, [TEXT])
+    assert (smtp.attempt_count, smtp.get_texts()) == (1, [TEXT])
 
 
 def test_queued_message_is_sent_when_smtp_is_back(deployment, smtp):
@@ -43,7 +43,7 @@ def test_queued_message_is_sent_when_smtp_is_back(deployment, smtp):
     smtp.start()
     wait_until(lambda: smtp.mails)
 
-    assert smtp.texts == [TEXT]
+    assert smtp.get_texts() == [TEXT]
 
 
 def post_until_disconnected(base_url, statuses):
@@ -69,14 +69,14 @@ def test_sigkill_under_load_loses_no_acknowledged_message(deployment, smtp):
         finally:
             deployment.kill()
     smtp.stop()
-    assert statuses.keys() - set(smtp.texts)
+    assert statuses.keys() - set(smtp.get_texts())
 
     smtp.is_paused = False
     smtp.start()
     deployment.start()
 
-    wait_until(lambda: statuses.keys() <= set(smtp.texts))
-    texts = smtp.texts
+    wait_until(lambda: statuses.keys() <= set(smtp.get_texts()))
+    texts = smtp.get_texts()
     assert all(texts.count(text) == 1 for text, status in statuses.items() if status == "sent")
 
 

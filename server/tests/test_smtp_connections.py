@@ -15,7 +15,7 @@ def test_stale_connection_is_replaced_within_the_same_attempt(client, smtp):
     smtp.drop_connections()
 
     assert client.post_sms(text="Second.").json == SENT
-    assert smtp.texts == ["First.", "Second."]
+    assert smtp.get_texts() == ["First.", "Second."]
 
 
 def test_connection_is_not_reused_after_the_idle_limit(client, smtp, monkeypatch):

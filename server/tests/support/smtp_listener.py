@@ -65,8 +65,8 @@ class SmtpListener:
         self._tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
         authority.issue_cert(LOOPBACK).configure_cert(self._tls_context)
 
-    @property
-    def texts(self):
+    def get_texts(self):
+        # Not a property: aiosmtpd evaluates each property of its handler at every connection.
         return [mail.text for mail in self.mails]
 
     @property
