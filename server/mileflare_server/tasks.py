@@ -31,8 +31,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
         # Otherwise Celery builds its unused result backend again for each greenlet.
         result_backend_thread_safe=True,
         task_publish_retry=False,
-        # Without Redis the worker runs inside gunicorn's gevent process.
-        worker_pool="threads" if settings.redis_url else "gevent",
+        worker_pool="threads",
         worker_concurrency=settings.smtp_connection_count,
         # At a prefetch limit, the in-memory broker's consumer stalls for 2 s.
         worker_prefetch_multiplier=0,

@@ -17,5 +17,7 @@ app = create_app(settings)
 gc.freeze()
 
 if settings.redis_url is None:
-    Thread(target=app.extensions["celery"].WorkController().start, daemon=True).start()
+    # gunicorn's worker has already applied gevent's patches.
+    worker = app.extensions["celery"].WorkController(pool="gevent")
+    Thread(target=worker.start, daemon=True).start()
     start_scheduler(app, settings)
