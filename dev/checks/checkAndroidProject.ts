@@ -8,6 +8,7 @@ import { runAutolinking } from './expoCli';
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest['manifest'];
 type Attributes = Partial<Record<string, string>>;
+type PermissionTag = 'uses-permission' | 'uses-permission-sdk-23';
 
 const EXPECTED_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
@@ -44,6 +45,14 @@ const EXPECTED_FOREGROUND_SERVICES = [
 /** Native code looks these up by name, so the compiler cannot notice that one is missing. */
 const EXPECTED_RESOURCES = ['drawable-xxxhdpi/notification_icon.png', 'raw/crash_alarm.wav'];
 
+/** The location entries of RxAndroidBle 1.17.2, a Maven dependency of react-native-ble-plx. */
+const RX_ANDROID_BLE_MANIFEST = {
+  'uses-permission-sdk-23': [
+    { $: { 'android:name': 'android.permission.ACCESS_COARSE_LOCATION' } },
+    { $: { 'android:name': 'android.permission.ACCESS_FINE_LOCATION' } },
+  ],
+} as Manifest;
+
 function findLibraryManifests(): string[] {
   const { modules } = runAutolinking<{ modules: { projects?: { sourceDir: string }[] }[] }>([
     'resolve',
@@ -75,10 +84,11 @@ function formatElements(elements: Attributes[], attributeNames: string[]): strin
   return [...new Set(lines)].sort();
 }
 
-function listPermissions(manifests: Manifest[]): string[] {
-  const elements: Attributes[] = manifests
-    .flatMap((manifest) => [manifest['uses-permission'], manifest['uses-permission-sdk-23']])
-    .flatMap((permissions) => permissions?.map(({ $ }) => $) ?? []);
+/** As in Gradle's manifest merger, a removal applies only to elements of its own `tag`. */
+function listPermissions(manifests: Manifest[], tag: PermissionTag = 'uses-permission'): string[] {
+  const elements: Attributes[] = manifests.flatMap(
+    (manifest) => manifest[tag]?.map(({ $ }) => $) ?? [],
+  );
   const removedNames = elements
     .filter((element) => element['tools:node'] === 'remove')
     .map((element) => element['android:name']);
@@ -103,6 +113,10 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const manifests = [appManifest, ...(await Promise.all(findLibraryManifests().map(readManifest)))];
 
   assert.deepEqual(listPermissions(manifests), EXPECTED_PERMISSIONS);
+  assert.deepEqual(
+    listPermissions([...manifests, RX_ANDROID_BLE_MANIFEST], 'uses-permission-sdk-23'),
+    [],
+  );
   assert.deepEqual(listForegroundServices(manifests), EXPECTED_FOREGROUND_SERVICES);
   // Current Gradle versions skip react-native-ble-plx's manifest, so the app's must have these.
   const isBluetoothPermission = (line: string): boolean => line.includes('BLUETOOTH');

@@ -27,6 +27,14 @@ function addBluetoothPermissions({ manifest }: Manifest): void {
   ]);
 }
 
+// RxAndroidBle repeats the location permissions under this tag, and Google Play rejects duplicates.
+function removeDuplicateLocationPermissions({ manifest }: Manifest): void {
+  manifest['uses-permission-sdk-23'] = upsertElements(manifest['uses-permission-sdk-23'], [
+    { 'android:name': 'android.permission.ACCESS_COARSE_LOCATION', 'tools:node': 'remove' },
+    { 'android:name': 'android.permission.ACCESS_FINE_LOCATION', 'tools:node': 'remove' },
+  ]);
+}
+
 // SEND_SMS would otherwise imply telephony, which the gateway route does not need.
 function addHardwareFeatures({ manifest }: Manifest): void {
   manifest['uses-feature'] = upsertElements(manifest['uses-feature'], [
@@ -43,10 +51,11 @@ function addIncidentServiceType(manifest: Manifest): void {
   ]);
 }
 
-/** Adds the manifest entries that the Bluetooth and background libraries need but do not declare. */
+/** Completes and corrects the manifest entries of the Bluetooth and background libraries. */
 export const withConnectedDevice: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {
     addBluetoothPermissions(modConfig.modResults);
+    removeDuplicateLocationPermissions(modConfig.modResults);
     addHardwareFeatures(modConfig.modResults);
     addIncidentServiceType(modConfig.modResults);
     return modConfig;
