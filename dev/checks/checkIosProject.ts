@@ -31,6 +31,9 @@ export function checkIosProject(projectDirectory: string): void {
   const entitlements = plist.parse(readProjectFile('Mileflare/Mileflare.entitlements'));
 
   assert.deepEqual(infoPlist.UIBackgroundModes, ['bluetooth-central', 'location']);
+  // With scenes, Expo starts React Native when one connects, which a Bluetooth relaunch need not do.
+  assert.equal(infoPlist.UIApplicationSceneManifest, undefined);
+  assert.match(readProjectFile('Mileflare/AppDelegate.swift'), /factory\.startReactNative\(/);
   assert.deepEqual(infoPlist.LSApplicationQueriesSchemes, ['tel']);
   assert.deepEqual(infoPlist.UIAppFonts, ['Feather.ttf']);
   assert.deepEqual(
