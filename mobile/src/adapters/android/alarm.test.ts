@@ -34,6 +34,7 @@ test("names the notification's channel in the phone's language", async () => {
 test('repeats the prompt until the alarm is stopped', async () => {
   const { native, clock, alarm } = createTestAlarm();
   await alarm.startAlarm(CONTENT);
+  native.stopAlarm.mockClear();
 
   await clock.advanceTime(12_000);
   await alarm.stopAlarm();
@@ -41,6 +42,17 @@ test('repeats the prompt until the alarm is stopped', async () => {
 
   expect(native.speakText).toHaveBeenCalledTimes(2);
   expect(native.stopAlarm).toHaveBeenCalledTimes(1);
+});
+
+test("releases the previous outcome's speech engine before a new alarm starts", async () => {
+  const { native, alarm } = createTestAlarm();
+  await alarm.speakText('Outcome', 'es');
+
+  await alarm.startAlarm(CONTENT);
+
+  const getCallOrder = (name) => native[name].mock.invocationCallOrder[0];
+  expect(getCallOrder('stopAlarm')).toBeLessThan(getCallOrder('showFullScreenNotification'));
+  expect(getCallOrder('stopAlarm')).toBeLessThan(getCallOrder('startSound'));
 });
 
 test('sounds and speaks when the notification is refused', async () => {

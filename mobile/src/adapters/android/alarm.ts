@@ -30,6 +30,8 @@ export function createAndroidAlarm(
       schedulePrompt(content, FIRST_PROMPT_DELAY_MS);
       const channelName = getChannelName('countdown');
       await Promise.all([
+        // Releases the speech engine of the previous outcome, which Android may have unbound since.
+        nativeAlarm.stopAlarm(),
         nativeAlarm.showFullScreenNotification(channelName, content.title, content.body),
         nativeAlarm.startSound(),
       ]);
