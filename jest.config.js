@@ -32,6 +32,9 @@ module.exports = {
       roots: ['<rootDir>/mobile', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/mobile/src/(adapters|tasks)/'],
+      // These tests simulate days. Native syntax and direct access to globals run much faster.
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { isServer: true } }] },
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Promise', 'Reflect'],
     },
     createPlatformProject('android'),
     createPlatformProject('ios'),

@@ -11,7 +11,6 @@ export interface ReadinessInput extends RouteConditions {
   device: Device | null;
   bluetoothState: BluetoothState;
   isHeartbeatMissing: boolean;
-  recipients: RoutedRecipient[];
 }
 
 export interface Readiness {
@@ -36,7 +35,7 @@ function invertFlag(flag: boolean | null): boolean | null {
   return flag === null ? null : !flag;
 }
 
-function isDeviceReporting({ device, isHeartbeatMissing }: ReadinessInput): boolean {
+export function isDeviceReporting({ device, isHeartbeatMissing }: ReadinessInput): boolean {
   return device?.state === 'connected' && !isHeartbeatMissing;
 }
 
@@ -90,7 +89,7 @@ function checkNetwork({ phoneStatus, isOnline, serverCheck }: ReadinessInput): R
   ];
 }
 
-function canTextContact({ recipients }: ReadinessInput): boolean {
+function canTextContact(recipients: RoutedRecipient[]): boolean {
   return recipients.some(({ role, route }) => role === 'contact' && route !== null);
 }
 
@@ -99,28 +98,32 @@ function isBluetoothUnavailable({ bluetoothState, phoneStatus }: ReadinessInput)
   return bluetoothState !== 'on' && bluetoothState !== 'unknown';
 }
 
-function getProtectionStatus(input: ReadinessInput, problems: ReadinessCheck[]): ProtectionStatus {
+function getProtectionStatus(
+  input: ReadinessInput,
+  recipients: RoutedRecipient[],
+  problems: ReadinessCheck[],
+): ProtectionStatus {
   if (input.device === null) return 'no_device';
   if (isBluetoothUnavailable(input)) return 'bluetooth_unavailable';
-  if (!input.recipients.some(({ role }) => role === 'contact')) return 'no_contacts';
+  if (!recipients.some(({ role }) => role === 'contact')) return 'no_contacts';
   if (input.phoneStatus === null) return 'checking';
   if (!isDeviceReporting(input)) return 'out_of_range';
-  if (!canTextContact(input)) return 'no_route';
+  if (!canTextContact(recipients)) return 'no_route';
   return problems.some(({ result }) => result === 'critical') ? 'limited' : 'protected';
 }
 
-export function evaluateReadiness(input: ReadinessInput): Readiness {
+export function evaluateReadiness(input: ReadinessInput, recipients: RoutedRecipient[]): Readiness {
   const { phoneStatus, device } = input;
   const checks = [
     ...checkDevice(input),
     ...(phoneStatus ? checkPermissions(phoneStatus) : []),
     ...(phoneStatus ? checkPhoneSettings(phoneStatus, device !== null) : []),
     ...checkNetwork(input),
-    ...createCheck('contacts', 'recipients', canTextContact(input), 'critical'),
+    ...createCheck('contacts', 'recipients', canTextContact(recipients), 'critical'),
   ];
   const problems = [
     ...checks.filter(({ result }) => result === 'critical'),
     ...checks.filter(({ result }) => result === 'warning'),
   ];
-  return { status: getProtectionStatus(input, problems), checks, problems };
+  return { status: getProtectionStatus(input, recipients, problems), checks, problems };
 }

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { EMPTY_JOURNAL, type AlertJournal } from '../domain/alertJournal';
 import type { Delivery } from '../domain/delivery';
@@ -20,22 +19,23 @@ interface IncidentStoreState {
 
 type Changes<Row> = Partial<Row> | ((row: Row) => Partial<Row>);
 
+/** Returns `row` itself when `changes` alters no field. */
 function applyChanges<Row>(row: Row, changes: Changes<Row>): Row {
-  return { ...row, ...(typeof changes === 'function' ? changes(row) : changes) };
+  const fields = typeof changes === 'function' ? changes(row) : changes;
+  const names = Object.keys(fields) as (keyof Row)[];
+  return names.every((name) => Object.is(fields[name], row[name])) ? row : { ...row, ...fields };
 }
 
 /** Returns `rows` itself when the row is absent or unchanged, so that no subscriber is notified. */
 function updateRow<Row extends { id: string }>(
   rows: Row[],
   id: string,
-  changes: Changes<Row>,
+  update: (row: Row) => Row,
 ): Row[] {
   const row = rows.findLast((candidate) => candidate.id === id);
   if (row === undefined) return rows;
-  const updatedRow = applyChanges(row, changes);
-  return shallow(row, updatedRow)
-    ? rows
-    : rows.map((other) => (other === row ? updatedRow : other));
+  const updatedRow = update(row);
+  return updatedRow === row ? rows : rows.map((other) => (other === row ? updatedRow : other));
 }
 
 /** Owns the open incidents. An update to an incident that has been deleted does nothing. */
@@ -95,11 +95,10 @@ export class IncidentStore {
     const now = this.clock.getTime();
     const incidents = updateRow(this.listIncidents(), id, (incident) => {
       const updated = applyChanges(incident, changes);
-      return {
-        ...updated,
+      return applyChanges(updated, {
         state: deriveIncidentState(updated, now),
         phase: deriveIncidentPhase(updated, now),
-      };
+      });
     });
     if (incidents !== this.listIncidents()) this.store.setState({ incidents });
   }
@@ -115,7 +114,7 @@ export class IncidentStore {
 
   updateMessage({ incidentId, id }: OutgoingMessage, changes: Changes<OutgoingMessage>): void {
     this.updateIncident(incidentId, ({ messages }) => ({
-      messages: updateRow(messages, id, changes),
+      messages: updateRow(messages, id, (message) => applyChanges(message, changes)),
     }));
   }
 
@@ -127,7 +126,7 @@ export class IncidentStore {
 
   updateDelivery(incidentId: string, id: string, changes: Changes<Delivery>): void {
     this.updateIncident(incidentId, ({ deliveries }) => ({
-      deliveries: updateRow(deliveries, id, changes),
+      deliveries: updateRow(deliveries, id, (delivery) => applyChanges(delivery, changes)),
     }));
   }
 

@@ -28,7 +28,7 @@ export function selectEmergencyNumbers(state: AppState): EmergencyNumbers {
   return resolveEmergencyNumbers(selectProfile(state), state.regionInfo);
 }
 
-export function selectEmergencyRecipient(state: AppState): Recipient {
+function selectEmergencyRecipient(state: AppState): Recipient {
   return { role: 'emergency', number: selectEmergencyNumbers(state).smsNumber, name: null };
 }
 
@@ -49,5 +49,5 @@ export function selectRoutedRecipients(state: AppState): RoutedRecipient[] {
 }
 
 export function selectReadiness(state: AppState): Readiness {
-  return evaluateReadiness({ ...state, recipients: selectRoutedRecipients(state) });
+  return evaluateReadiness(state, selectRoutedRecipients(state));
 }

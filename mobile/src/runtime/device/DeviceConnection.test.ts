@@ -140,6 +140,8 @@ test.each(['android', 'ios'])(
   'has the same subscription and timer counts on %s after 10,000 disconnects',
   async (platform) => {
     const { phone, advanceTime, getDevice } = await connectDevice({ platform });
+    // Each connection parses and stores this list, which by default holds every country.
+    phone.gateway.capabilities.allowedCountries = ['US'];
     const getCounts = () => [phone.getSubscriptionCount(), phone.getTimerCount()];
     await advanceTime(10_000);
     const expectedCounts = getCounts();

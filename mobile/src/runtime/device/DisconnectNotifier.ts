@@ -1,22 +1,17 @@
+import { isDeviceReporting } from '../../domain/evaluateReadiness';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { RuntimeContext } from '../RuntimeContext';
-import { selectIsConnected } from '../selectors';
-import type { AppState } from '../state';
 import { removeNotification, scheduleNotification } from '../support/notifications';
 import { observeChanges } from '../support/observeChanges';
 import { Timer } from '../support/Timer';
 
-const NOTICES = [
+const NOTIFICATIONS = [
   { id: 'disconnected', priority: 'silent', delayMs: 5 * MINUTE_MS },
   { id: 'longDisconnected', priority: 'audible', delayMs: 7 * DAY_MS },
 ] as const;
 
-/** While packets arrive, the notices are postponed this often. */
+/** While packets arrive, the notifications are postponed this often. */
 const POSTPONE_INTERVAL_MS = 30 * SECOND_MS;
-
-function selectIsReporting(state: AppState): boolean {
-  return selectIsConnected(state) && !state.isHeartbeatMissing;
-}
 
 /**
  * Keeps the disconnect notifications scheduled ahead while the device reports, so that they also
@@ -29,14 +24,14 @@ export class DisconnectNotifier {
     this.timer = new Timer(context.clock);
     observeChanges(
       context.appStore,
-      (state) => [selectIsReporting(state)],
+      (state) => [isDeviceReporting(state)],
       () => this.handleLinkChange(),
     );
     observeChanges(
       context.appStore,
       ({ device }) => [device === null],
       () => {
-        if (context.appStore.getState().device === null) this.removeNotices();
+        if (context.appStore.getState().device === null) this.removeNotifications();
       },
     );
   }
@@ -44,29 +39,29 @@ export class DisconnectNotifier {
   private handleLinkChange(): void {
     const state = this.context.appStore.getState();
     this.timer.stop();
-    if (selectIsReporting(state)) {
-      this.removeNotices();
-      this.postponeNotices();
+    if (isDeviceReporting(state)) {
+      this.removeNotifications();
+      this.postponeNotifications();
     } else if (state.device !== null) {
-      this.scheduleNotices(0);
+      this.scheduleNotifications(0);
     }
   }
 
-  private postponeNotices(): void {
-    this.scheduleNotices(POSTPONE_INTERVAL_MS);
-    this.timer.start(POSTPONE_INTERVAL_MS, () => this.postponeNotices());
+  private postponeNotifications(): void {
+    this.scheduleNotifications(POSTPONE_INTERVAL_MS);
+    this.timer.start(POSTPONE_INTERVAL_MS, () => this.postponeNotifications());
   }
 
-  private scheduleNotices(extraDelayMs: number): void {
+  private scheduleNotifications(extraDelayMs: number): void {
     const { i18n } = this.context;
-    for (const { id, priority, delayMs } of NOTICES) {
+    for (const { id, priority, delayMs } of NOTIFICATIONS) {
       const title = i18n.t(`notifications.${id}.title`);
       const body = i18n.t(`notifications.${id}.body`);
       scheduleNotification(this.context, { id, priority, title, body }, delayMs + extraDelayMs);
     }
   }
 
-  private removeNotices(): void {
-    for (const { id } of NOTICES) removeNotification(this.context, id);
+  private removeNotifications(): void {
+    for (const { id } of NOTIFICATIONS) removeNotification(this.context, id);
   }
 }

@@ -1,8 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { ReadonlyStore } from '../Runtime';
 
-/** Calls `listener` whenever one of the values that `selectValues` returns has changed. */
+/** Calls `listener` whenever an element of the fixed-length list from `selectValues` changes. */
 export function observeChanges<State>(
   store: ReadonlyStore<State>,
   selectValues: (state: State) => unknown[],
@@ -11,7 +9,7 @@ export function observeChanges<State>(
   let previousValues = selectValues(store.getState());
   store.subscribe(() => {
     const values = selectValues(store.getState());
-    if (shallow(values, previousValues)) return;
+    if (values.every((value, index) => Object.is(value, previousValues[index]))) return;
     previousValues = values;
     listener();
   });
