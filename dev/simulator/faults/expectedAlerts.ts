@@ -49,12 +49,10 @@ function findAlertKind(hex: string): AlertKind | undefined {
 function isHoldCompleted({ scenario, steps }: Trace, hold: TraceStep): boolean {
   if (hold.event.type !== 'hold_cancel' || hold.event.holdMs < FULL_CANCEL_HOLD_MS) return false;
   const completesAtMs = hold.event.atMs + FULL_CANCEL_HOLD_MS;
-  const isInterruption = ({ event, createdIncidentId }: TraceStep): boolean => {
+  const isInterruption = ({ event }: TraceStep): boolean => {
     if (event.type === 'hold_cancel') return event.atMs < completesAtMs;
     if (event.type === 'expire_background_task') return scenario.platform === 'ios';
-    if (event.type !== 'receive_packet') return HOLD_INTERRUPTIONS.includes(event.type);
-    // A crash that opens a new countdown needs a hold of its own.
-    return createdIncidentId !== undefined && findAlertKind(event.hex) === 'crash';
+    return HOLD_INTERRUPTIONS.includes(event.type);
   };
   return !steps
     .slice(steps.indexOf(hold) + 1)
@@ -93,7 +91,7 @@ export function listExpectedAlerts(trace: Trace, timeline: FaultTimeline): Expec
     }
     receivedAtMsByHex.set(event.hex, event.atMs);
 
-    const mayJoinIncident = kind === 'sos' || step.crashCountdownIds.length > 0;
+    const mayJoinIncident = kind === 'sos' || step.isCancelWindowOpen;
     if (mayJoinIncident && incidentId === undefined) continue;
     alerts.push({ kind, incidentId, receivedAtMs: event.atMs, endings: listEndings(trace, step) });
   }

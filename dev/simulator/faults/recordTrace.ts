@@ -15,6 +15,8 @@ export interface TraceStep {
   /** The index of the first SMS attempt after the event. */
   attemptIndex: number;
   crashCountdownIds: string[];
+  /** False also for a countdown that only a cancel hold keeps running. */
+  isCancelWindowOpen: boolean;
   /** The incident that a stop or retraction applies to. */
   targetIncidentId: string | undefined;
   createdIncidentId: string | undefined;
@@ -51,8 +53,14 @@ async function takeSnapshot(phone: FakePhone, atMs: number): Promise<StorageSnap
 }
 
 async function recordStep(simulation: Simulation, event: ScenarioEvent): Promise<TraceStep> {
-  const { phone, getIncidents } = simulation.testRuntime;
+  const { runtime, phone, getIncidents } = simulation.testRuntime;
   const incidents = getIncidents();
+  const crashCountdowns = incidents.filter(
+    ({ type, state }) => type === 'crash' && state === 'countdown',
+  );
+  const isCancelWindowOpen = crashCountdowns.some(
+    ({ countdownEndsAt }) => runtime.clock.getTime() <= (countdownEndsAt ?? 0),
+  );
   const attemptIndex = phone.smsAttempts.length;
   const hasReachedApp =
     event.type === 'receive_packet' ? phone.device.isSubscribed() : phone.isProcessRunning();
@@ -61,9 +69,8 @@ async function recordStep(simulation: Simulation, event: ScenarioEvent): Promise
     event,
     hasReachedApp,
     attemptIndex,
-    crashCountdownIds: incidents
-      .filter(({ type, state }) => type === 'crash' && state === 'countdown')
-      .map(({ id }) => id),
+    crashCountdownIds: crashCountdowns.map(({ id }) => id),
+    isCancelWindowOpen,
     targetIncidentId: findActionTarget(event.type, incidents)?.id,
     createdIncidentId: getIncidents().find(({ id }) => incidents.every((known) => known.id !== id))
       ?.id,

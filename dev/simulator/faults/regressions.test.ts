@@ -42,6 +42,16 @@ test('a cancel hold that began on a test does not cancel a crash that loads duri
   expect(violations).toEqual([]);
 });
 
+test('sends a crash that follows the window while a cancel hold finishes', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 20_500, type: 'hold_cancel' },
+    { atMs: 21_500, ...CRASH, hex: formatHex(buildPacket({ uptimeMs: 621_500 })) },
+  ]);
+
+  expect(violations).toEqual([]);
+});
+
 test('ignores the repeat of a cancelled crash after a clock change and a restart', async () => {
   const violations = await checkEvents([
     { atMs: 1000, ...CRASH },

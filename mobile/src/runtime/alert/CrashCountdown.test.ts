@@ -154,6 +154,41 @@ describe('overlapping events', () => {
     expect(getIncidents().map(({ state }) => state)).toEqual(['cancelled', 'countdown']);
   });
 
+  test('a crash with a new uptime after the dispatch starts a new incident', async () => {
+    const { phone, advanceTime, getDispatchTimes } = await startCrash();
+    await advanceTime(25_000);
+
+    phone.device.sendCrash();
+    await advanceTime(60_000);
+
+    expect(getDispatchTimes()).toEqual([20_000, 45_000]);
+  });
+
+  test('a hold that outlasts the window does not cancel a crash that follows the window', async () => {
+    const { phone, countdown, advanceTime, getIncidents } = await startCrash();
+    await advanceTime(19_500);
+    countdown.startCancelHold();
+    await advanceTime(1000);
+
+    phone.device.sendCrash();
+    await advanceTime(30_000);
+
+    expect(getIncidents().map(({ state }) => state)).toEqual(['cancelled', 'sent']);
+  });
+
+  test('a repeated packet is ignored after a reconnect', async () => {
+    const { phone, packet, countdown, advanceTime, getIncidents } = await startCrash();
+    countdown.cancelAlert();
+    phone.device.setAvailable(false);
+    phone.device.setAvailable(true);
+    await advanceTime(1000);
+
+    phone.device.sendPacket(packet);
+
+    expect(phone.device.isSubscribed()).toBe(true);
+    expect(getIncidents()).toHaveLength(1);
+  });
+
   test('a repeated packet is ignored after its incident was deleted', async () => {
     const { runtime, phone, packet, countdown, getIncidents } = await startCrash();
     countdown.cancelAlert();

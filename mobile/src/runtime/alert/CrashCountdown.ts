@@ -10,6 +10,14 @@ import type { AlertStopper } from './AlertStopper';
 import { enqueueInitialMessages } from './initialMessages';
 import { getTestResultChanges } from './testResult';
 
+function canJoinCountdown(countdown: IncidentRecord, receivedAt: Timestamp): boolean {
+  // A repeated countdown belongs to an earlier crash, whose time and recipients are fixed.
+  const isRepeated = countdown.countdownStartedAt !== countdown.appReceivedAt;
+  // A cancel hold or a suspension can keep a countdown running after its window has ended.
+  const isWindowOpen = receivedAt <= (countdown.countdownEndsAt ?? 0);
+  return countdown.type === 'crash' && !isRepeated && isWindowOpen;
+}
+
 /**
  * Runs the cancel window of crashes and tests. Two can run at once after a restart; the driver's
  * cancel or dispatch then applies to both.
@@ -17,6 +25,8 @@ import { getTestResultChanges } from './testResult';
 export class CrashCountdown {
   private readonly cancelHold: HoldTimer;
   private readonly sendHold: HoldTimer;
+  /** Countdowns that started after the latest cancel hold did. That hold does not cancel them. */
+  private readonly idsStartedAfterHold = new Set<string>();
 
   constructor(
     private readonly context: RuntimeContext,
@@ -33,10 +43,8 @@ export class CrashCountdown {
 
   /** Returns the id of the incident that handles the crash: a running countdown's, or its own. */
   handleCrash(incident: IncidentRecord): string {
-    // A repeated countdown belongs to an earlier crash, whose time and recipients are fixed.
-    const running = this.listCountdowns().find(
-      ({ type, countdownStartedAt, appReceivedAt }) =>
-        type === 'crash' && countdownStartedAt === appReceivedAt,
+    const running = this.listCountdowns().find((countdown) =>
+      canJoinCountdown(countdown, incident.appReceivedAt),
     );
     if (running === undefined) {
       this.startCountdown(incident);
@@ -48,7 +56,8 @@ export class CrashCountdown {
   }
 
   startCountdown(incident: IncidentRecord): void {
-    this.abortHolds();
+    this.sendHold.abortHold();
+    this.idsStartedAfterHold.add(incident.id);
     this.context.incidents.addIncident({
       ...incident,
       ...this.planCountdown(incident.appReceivedAt),
@@ -63,7 +72,9 @@ export class CrashCountdown {
   }
 
   startCancelHold(): void {
-    if (this.isRunning) this.cancelHold.startHold(() => this.cancelAlert());
+    if (!this.isRunning || this.cancelHold.isHeld) return;
+    this.idsStartedAfterHold.clear();
+    this.cancelHold.startHold(() => this.completeCancelHold());
   }
 
   releaseCancelHold(): void {
@@ -95,8 +106,15 @@ export class CrashCountdown {
     for (const incident of this.listCountdowns()) this.dispatchIncident(incident);
   }
 
+  private completeCancelHold(): void {
+    for (const incident of this.listCountdowns()) {
+      if (!this.idsStartedAfterHold.has(incident.id)) this.cancelIncident(incident);
+    }
+    this.context.incidents.notifySubscribers();
+  }
+
   private dispatchDueIncidents(now: Timestamp): Timestamp[] {
-    // The hold ends within `CANCEL_HOLD_MS`, by cancelling or by `releaseCancelHold`.
+    // The hold ends within `CANCEL_HOLD_MS`, and both its completion and its release run this again.
     if (this.cancelHold.isHeld) return [];
     for (const incident of this.listCountdowns()) {
       if (now >= (incident.countdownEndsAt ?? now)) this.dispatchIncident(incident);
