@@ -85,7 +85,7 @@ export class FakeSmsSender implements SmsSender {
     if (!this.isPermitted()) {
       return { status: 'failed', reason: 'radio_error', error: 'SEND_SMS is not granted' };
     }
-    const sim = this.sims.find(({ id }) => id === simId);
+    const sim = simId === null ? this.sims[0] : this.sims.find(({ id }) => id === simId);
     if (!this.hasService || !sim || sim.failure === 'no_service') {
       return { status: 'failed', reason: 'no_service', error: 'RESULT_ERROR_NO_SERVICE' };
     }

@@ -49,7 +49,7 @@ describe('failover on Android', () => {
     ]);
   });
 
-  test.each(['isPermitted', 'listSimIds', 'sendText'])(
+  test.each(['isPermitted', 'sendText'])(
     'uses the gateway at once when %s throws',
     async (method) => {
       const { phone, advanceTime, listAlerts } = await startCrash();
@@ -64,6 +64,17 @@ describe('failover on Android', () => {
       ]);
     },
   );
+
+  test('uses the default SIM when listSimIds throws', async () => {
+    const { phone, advanceTime, listAlerts } = await startCrash();
+    jest.spyOn(phone.smsSender, 'listSimIds').mockImplementation(() => {
+      throw new Error('native failure');
+    });
+
+    await advanceTime(21_000);
+
+    expect(listAlerts({ to: '911' })).toMatchObject([{ simId: null, accepted: true }]);
+  });
 
   test('texts the emergency number once SMS is permitted', async () => {
     const { phone, advanceTime, getLatestIncident } = await startCrash();

@@ -31,11 +31,11 @@ export class NativeSmsChannel {
 
   /** Rereads the permission and the SIMs, and returns whether a text can be submitted. */
   refreshAccess(): boolean {
+    this.simIds = this.readSimIds();
     try {
-      this.simIds = this.sender.listSimIds();
       return this.sender.isPermitted();
     } catch (error) {
-      this.context.adapters.logger.logFailure('read SMS access', error);
+      this.context.adapters.logger.logFailure('read SMS permission', error);
       return false;
     }
   }
@@ -84,6 +84,16 @@ export class NativeSmsChannel {
       this.scheduleProbe(attempt, attemptNumber < simIds.length);
     } else {
       this.restoreService(simId, message);
+    }
+  }
+
+  /** An empty list selects the default SIM, which may be the only route to the emergency number. */
+  private readSimIds(): number[] {
+    try {
+      return this.sender.listSimIds();
+    } catch (error) {
+      this.context.adapters.logger.logFailure('list SIMs', error);
+      return [];
     }
   }
 
