@@ -18,13 +18,15 @@ export class IncidentLifecycle {
     new Reconciler(context, 'prune handled events', (now) => this.pruneHandledEvents(now));
   }
 
-  private pruneHandledEvents(now: Timestamp): void {
+  private pruneHandledEvents(now: Timestamp): Timestamp[] {
     const { handledEvents } = this.context.incidents.getJournal();
     const recentEvents = handledEvents.filter(
       ({ receivedAt }) => now - receivedAt < DUPLICATE_WINDOW_MS,
     );
-    if (recentEvents.length < handledEvents.length)
+    if (recentEvents.length < handledEvents.length) {
       this.context.incidents.updateJournal({ handledEvents: recentEvents });
+    }
+    return recentEvents.map(({ receivedAt }) => receivedAt + DUPLICATE_WINDOW_MS);
   }
 
   private advanceIncident(incident: IncidentRecord, now: Timestamp): Timestamp[] {
