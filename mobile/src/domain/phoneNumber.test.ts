@@ -23,6 +23,9 @@ describe('parsePhoneE164', () => {
     ['full-width digits', '＋１（２０２）５５５－０１４３'],
     ['Arabic digits', '٢٠٢٥٥٥٠١٤٣'],
     ['Persian digits', '۲۰۲۵۵۵۰۱۴۳'],
+    ['Devanagari digits', '२०२५५५०१४३'],
+    ['Bengali digits', '২০২৫৫৫০১৪৩'],
+    ['Thai digits', '๒๐๒๕๕๕๐๑๔๓'],
     ['a tel: prefix', 'tel:+1-202-555-0143'],
     ['a label', 'Mobile: (202) 555-0143'],
     ['an extension', '202-555-0143 ext. 12'],
@@ -36,10 +39,19 @@ describe('parsePhoneE164', () => {
     ['011 44 7400 123456', 'US'],
     ['0044 7400 123456', 'DE'],
     ['0044 7400 123456', 'US'],
+    ['(0044) 7400 123456', 'US'],
     ['\u202D+447400123456\u202C', null],
     ['+447400123456', '419'],
   ])('reads %j in region %s as a British number', (input, region) => {
     expect(parsePhoneE164(input, region)).toBe('+447400123456');
+  });
+
+  test("does not append a trailing note's digits to a number of variable length", () => {
+    expect(parsePhoneE164('0800 1234567 (24h)', 'DE')).toBe('+498001234567');
+  });
+
+  test("drops Mexico's former mobile prefix", () => {
+    expect(parsePhoneE164('+52 1 55 1234 5678', 'US')).toBe('+525512345678');
   });
 
   test.each([
@@ -81,6 +93,7 @@ describe('parseShortNumber', () => {
     [' 9-1-1 ', '911'],
     ['１１９', '119'],
     ['٩٩٧', '997'],
+    ['৯৯৯', '999'],
   ])('reads %j as %s', (input, expectedNumber) => {
     expect(parseShortNumber(input)).toBe(expectedNumber);
   });

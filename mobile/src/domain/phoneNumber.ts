@@ -8,21 +8,23 @@ const MIN_PHONE_DIGIT_COUNT = 7;
 const SHORT_NUMBER = /^\d{2,6}$/;
 /** Contacts apps wrap a copied number in direction marks and variation selectors. */
 const IGNORED_CHARACTERS = /[\s\p{Pd}\p{Default_Ignorable_Code_Point}]/gu;
+const DECIMAL_DIGIT = /\p{Nd}/u;
+/** The digits of a note such as `(24h)` would extend a number in a region with variable lengths. */
+const TRAILING_NOTE = /(\d)\([^)]*\)$/;
 
 /** Removes spaces, dashes and invisible characters, and converts digits to ASCII. */
 export function normalizeNumberInput(input: string): string {
   return input
     .normalize('NFKC')
     .replace(IGNORED_CHARACTERS, '')
-    .replace(/\p{Nd}/gu, (digit) => parseDigits(digit) || digit);
+    .replace(/\p{Nd}/gu, toAsciiDigit);
 }
 
 /** Returns the E.164 form of `input`, or null. `region` applies to national spellings only. */
 export function parsePhoneE164(input: string, region: string | null): string | null {
-  const number = normalizeNumberInput(input);
+  const number = normalizeNumberInput(input).replace(TRAILING_NOTE, '$1');
   if (parseDigits(number).length < MIN_PHONE_DIGIT_COUNT) return null;
-  // People write `00` for `+` also in regions that have another international prefix.
-  return parseValidNumber(number, region) ?? parseValidNumber(number.replace(/^00/, '+'), null);
+  return parseValidNumber(number, region) ?? parseValidNumber(normalizePrefix(number), null);
 }
 
 /** Returns the 2 to 6 digits of a number such as `911` or `000`, or null. */
@@ -43,6 +45,21 @@ export const getPhoneCountry = memoize(
 /** Formats an E.164 number for display, such as `+1 202 555 0143`. Other input is unchanged. */
 export function formatPhoneNumber(number: string): string {
   return parsePhoneNumberFromString(number)?.formatInternational() ?? number;
+}
+
+/** Unicode encodes each script's digits as ten consecutive code points, from zero to nine. */
+function toAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
+function normalizePrefix(number: string): string {
+  // People write `00` for `+` also in regions that have another international prefix.
+  const internationalNumber = number.replace(/^\(?00/, '+');
+  // Address books still hold Mexican mobile numbers with their former prefix, 1.
+  return internationalNumber.replace(/^\+521/, '+52');
 }
 
 function parseValidNumber(number: string, region: string | null): string | null {
