@@ -9,7 +9,9 @@ async function readScenario(path: string): Promise<Scenario> {
   // npm runs a script in the repository's root, and puts the caller's directory in INIT_CWD.
   const absolutePath = resolve(process.env.INIT_CWD ?? '', path);
   try {
-    return parseScenario(JSON.parse(await readFile(absolutePath, 'utf8')));
+    // `TextDecoder` drops the byte order mark that some Windows editors write.
+    const text = new TextDecoder().decode(await readFile(absolutePath));
+    return parseScenario(JSON.parse(text));
   } catch (error) {
     throw new Error(`${path}: ${describeError(error)}`);
   }

@@ -17,6 +17,10 @@ test.each([
   ['events[0].atMs', { events: [{ atMs: -1, type: 'kill_process' }] }],
   ['events[0].hex', { events: [{ atMs: 0, type: 'receive_packet', hex: '01c' }] }],
   ['events[0].available', { events: [{ atMs: 0, type: 'set_storage_available' }] }],
+  [
+    'events[0].to',
+    { events: [{ atMs: 0, type: 'set_native_sms_mode', mode: 'ok', to: '202-555-0143' }] },
+  ],
   ['contacts[0].phone', { contacts: [{ name: 'Maya' }] }],
   ['profile.driverName', { profile: {} }],
   ['profile.cancelWindowSec', { profile: { driverName: 'Dana', cancelWindowSec: 21 } }],

@@ -32,7 +32,10 @@ export const scenarioEventSchema = z.discriminatedUnion('type', [
   timedEventSchema.extend({
     type: z.literal('set_native_sms_mode'),
     mode: z.enum(['ok', 'error', 'no_result']),
-    to: z.string().optional(),
+    to: z
+      .string()
+      .regex(/^(\d{2,6}|\+\d+)$/, 'must be a short number or E.164')
+      .optional(),
   }),
   timedEventSchema.extend({ type: z.literal('set_gateway_mode'), mode: z.enum(GATEWAY_MODES) }),
   timedEventSchema.extend({
