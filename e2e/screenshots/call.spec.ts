@@ -31,6 +31,18 @@ test(
 );
 
 test(
+  'no location',
+  captureState({
+    arrange: async (app) => {
+      await loseGpsSignal(app);
+      await app.pressButton('Call emergency');
+      await app.advanceTime(11_000);
+    },
+    expectedText: 'No location yet',
+  }),
+);
+
+test(
   'location off',
   captureState({
     arrange: async (app) => {
@@ -87,9 +99,18 @@ test(
     arrange: async (app) => {
       await app.pressButton('Call emergency');
       await app.advanceTime(2000);
-      await app.pressButton('Can’t speak?');
     },
+    confirmationButton: 'Can’t speak?',
     expectedText: 'Text 911 for help?',
+  }),
+);
+
+test(
+  'contacts text confirmation',
+  captureState({
+    arrange: (app) => app.pressButton('Call emergency'),
+    confirmationButton: 'Text my contacts',
+    expectedText: 'Send text',
   }),
 );
 

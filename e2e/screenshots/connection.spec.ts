@@ -67,7 +67,10 @@ test(
   'background problems',
   captureState({
     arrange: async (app) => {
-      await app.evaluate(({ phone }) => phone.background.stopMonitoring());
+      await app.evaluate(({ phone }) => {
+        phone.background.canStart = false;
+        return phone.background.stopMonitoring();
+      });
       await openConnection(app, { isUnusedAppResetEnabled: true, canUseFullScreenAlerts: false });
     },
     expectedText: 'Background protection stopped',

@@ -1,11 +1,7 @@
 import { buildContactDraft, SAMPLE_CONTACTS } from '../../mobile/test/builders';
+import { INSURER } from '../support/alertActions';
 import { captureState, test } from '../support/captureState';
 
-const INSURER = buildContactDraft({
-  name: 'Roadside assistance',
-  phoneE164: '+18005550199',
-  role: 'insurer',
-});
 const FULL_LIST = [
   buildContactDraft({
     name: 'María de los Ángeles Fernández-Villaverde y Santamaría',
@@ -25,8 +21,9 @@ async function openForm(app, buttonName = 'Add a contact') {
   await app.pressButton(buttonName);
 }
 
-async function submitPhone(app, phone) {
+async function submitContact(app, name, phone) {
   await openForm(app);
+  await app.screen.getByLabel('Name', { exact: true }).fill(name);
   await app.screen.getByLabel('Phone number').fill(phone);
   await app.pressButton('Save');
 }
@@ -92,13 +89,24 @@ test(
 
 test(
   'fields missing',
-  captureState({ arrange: (app) => submitPhone(app, ''), expectedText: 'Enter a phone number' }),
+  captureState({
+    arrange: (app) => submitContact(app, '', ''),
+    expectedText: 'Enter a phone number',
+  }),
+);
+
+test(
+  'name too long',
+  captureState({
+    arrange: (app) => submitContact(app, 'Far too long. '.repeat(7), '202 555 0112'),
+    expectedText: 'Shorten the name',
+  }),
 );
 
 test(
   'invalid number',
   captureState({
-    arrange: (app) => submitPhone(app, '12345'),
+    arrange: (app) => submitContact(app, 'Priya Nair', '12345'),
     expectedText: 'Enter a full phone number',
   }),
 );
@@ -106,7 +114,7 @@ test(
 test(
   'duplicate number',
   captureState({
-    arrange: (app) => submitPhone(app, '(202) 555-0143'),
+    arrange: (app) => submitContact(app, 'Priya Nair', '(202) 555-0143'),
     expectedText: 'You already have a contact with this number',
   }),
 );
@@ -141,10 +149,8 @@ test(
 test(
   'delete confirmation',
   captureState({
-    arrange: async (app) => {
-      await openForm(app, '+1 202 555 0143');
-      await app.pressButton('Delete contact');
-    },
+    arrange: (app) => openForm(app, '+1 202 555 0143'),
+    confirmationButton: 'Delete contact',
     expectedText: 'Delete Maya Reyes?',
   }),
 );

@@ -100,10 +100,8 @@ test(
 test(
   'retraction confirmation',
   captureState({
-    arrange: async (app) => {
-      await sendCrashAndWait(app, 25_000);
-      await app.pressButton('Tell everyone I’m OK');
-    },
+    arrange: (app) => sendCrashAndWait(app, 25_000),
+    confirmationButton: 'Tell everyone I’m OK',
     expectedText: 'Are you sure you’re OK?',
   }),
 );

@@ -121,7 +121,7 @@ test(
 
 test(
   'test alert choice',
-  captureState({ arrange: (app) => app.pressButton('Test alert'), expectedText: 'Start now' }),
+  captureState({ confirmationButton: 'Test alert', expectedText: 'Start now' }),
 );
 
 test(

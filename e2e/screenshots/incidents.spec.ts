@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../mobile/src/domain/time';
 import { JON_NUMBER, SAMPLE_POSITION } from '../../mobile/test/builders';
+import { disconnectNetworks, loseGpsSignal, sendCrashAndWait } from '../support/alertActions';
 import { captureState, test } from '../support/captureState';
 
 function dismissIncidents(app) {
@@ -9,10 +10,7 @@ function dismissIncidents(app) {
   });
 }
 
-async function recordCrash(app, durationMs = 30_000) {
-  await app.sendCrash();
-  await app.advanceTime(durationMs);
-}
+const recordCrash = (app, durationMs = 30_000) => sendCrashAndWait(app, durationMs);
 
 async function recordCancelledCrash(app) {
   await recordCrash(app, 7000);
@@ -20,7 +18,7 @@ async function recordCancelledCrash(app) {
 }
 
 async function recordUnsentCrash(app) {
-  await app.changeSettings({ hasCellularService: false, isOnline: false });
+  await disconnectNetworks(app);
   await recordCrash(app, 3 * MINUTE_MS);
 }
 
@@ -105,8 +103,8 @@ test(
     arrange: async (app) => {
       await recordCrash(app);
       await openList(app);
-      await app.pressButton('Delete all');
     },
+    confirmationButton: 'Delete all',
     expectedText: 'Delete all incidents?',
   }),
 );
@@ -114,10 +112,8 @@ test(
 test(
   'delete confirmation',
   captureState({
-    arrange: async (app) => {
-      await openDetail(recordCrash)(app);
-      await app.pressButton('Delete incident');
-    },
+    arrange: openDetail(recordCrash),
+    confirmationButton: 'Delete incident',
     expectedText: 'Delete this incident?',
   }),
 );
@@ -125,10 +121,8 @@ test(
 test(
   'delete confirmation while retrying',
   captureState({
-    arrange: async (app) => {
-      await openDetail(recordUnsentCrash)(app);
-      await app.pressButton('Delete incident');
-    },
+    arrange: openDetail(recordUnsentCrash),
+    confirmationButton: 'Delete incident',
     expectedText: 'Texts are still waiting to send',
   }),
 );
@@ -172,8 +166,7 @@ test(
   'approximate location',
   captureState({
     arrange: openDetail(async (app) => {
-      await app.evaluate(({ phone }) => phone.location.loseSignal());
-      await app.advanceTime(45_000);
+      await loseGpsSignal(app, 45_000);
       await recordCrash(app);
     }),
     expectedText: 'Approximate location',

@@ -137,8 +137,8 @@ test(
     arrange: async (app) => {
       await resumeOnboarding(app, 'contact');
       await app.screen.getByRole('textbox', { name: 'Name', exact: true }).fill('Maya');
-      await app.pressButton('Skip');
     },
+    confirmationButton: 'Skip',
     expectedText: 'Skip without saving?',
   }),
 );

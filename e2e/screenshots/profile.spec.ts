@@ -44,6 +44,18 @@ test(
 );
 
 test(
+  'name without letters',
+  captureState({
+    arrange: async (app) => {
+      await openProfile(app);
+      await app.screen.getByLabel('Your name').fill('🚗');
+      await app.pressButton('Save');
+    },
+    expectedText: 'Write your name in letters',
+  }),
+);
+
+test(
   'invalid fields',
   captureState({
     arrange: async (app) => {
@@ -77,8 +89,8 @@ test(
     arrange: async (app) => {
       await openProfile(app);
       await app.screen.getByLabel('Plate').fill('8XYZ456');
-      await app.pressButton('Back');
     },
+    confirmationButton: 'Back',
     expectedText: 'Discard changes?',
   }),
 );

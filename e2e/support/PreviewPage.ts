@@ -4,6 +4,7 @@ import type { SettingChanges } from '../../dev/preview/phone/phoneSettings';
 import type { Preview } from '../../dev/preview/phone/Preview';
 import type { SampleDriverOptions } from '../../dev/preview/phone/saveSampleDriver';
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
+import { waitForPaint } from './waitForPaint';
 
 const PANEL_VIEWPORT = { width: 1440, height: 920 };
 
@@ -101,11 +102,8 @@ export class PreviewPage {
     await this.waitForPaint();
   }
 
-  async waitForPaint(): Promise<void> {
-    await this.page.evaluate(async () => {
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    });
+  waitForPaint(): Promise<void> {
+    return waitForPaint(this.page);
   }
 
   private async waitForPreview(): Promise<JSHandle<Preview>> {

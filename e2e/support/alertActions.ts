@@ -1,7 +1,7 @@
 import { buildContactDraft, SAMPLE_CONTACTS } from '../../mobile/test/builders';
 import type { PreviewPage } from './PreviewPage';
 
-const INSURER = buildContactDraft({
+export const INSURER = buildContactDraft({
   name: 'Roadside assistance',
   phoneE164: '+18005550199',
   role: 'insurer',
