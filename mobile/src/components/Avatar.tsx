@@ -13,8 +13,7 @@ interface AvatarProps {
 
 export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
-  // Array.from splits by code point, so a surrogate pair stays whole.
-  const initial = Array.from(name.trim())[0];
+  const initial = /[\p{L}\p{N}]/u.exec(name)?.[0];
   if (initial === undefined) return <IconTile icon="user" size={size} isRound />;
   return (
     <View

@@ -4,6 +4,7 @@ import {
   formatList,
   formatRecipientNames,
   formatRelativeTime,
+  getShortName,
 } from './formatters';
 
 const english = createI18n('en').t;
@@ -24,6 +25,18 @@ test.each([
   ['Iago', 'Maya y Iago'],
 ])('formatList selects the Spanish conjunction before %s', (name, expectedText) => {
   expect(formatList(spanish, ['Maya', name])).toBe(expectedText);
+});
+
+test.each([
+  ['María José Ruiz', 'María'],
+  ['Jean-Luc Moreau', 'Jean-Luc'],
+  ['Mom', 'Mom'],
+  ['Dr. Patel', 'Dr. Patel'],
+  ['My wife', 'My wife'],
+  ['❤️ Mom', '❤️ Mom'],
+  ['李 明', '李 明'],
+])('getShortName shortens %s to %s', (name, expectedName) => {
+  expect(getShortName(name)).toBe(expectedName);
 });
 
 test('formatRecipientNames uses full names only where first names are equal', () => {

@@ -6,6 +6,7 @@ import type { Recipient } from '../domain/recipient';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '../domain/time';
 
 const JUST_NOW_MAX_AGE_MS = 10 * SECOND_MS;
+const FIRST_NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’-]{2,}(?=\s)/u;
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
@@ -25,20 +26,21 @@ export function formatList(t: TFunction, items: readonly string[]): string {
   return t(key, { head: items.slice(0, -1).join(', '), last });
 }
 
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
+/** The first name, or all of a name that starts otherwise: `Dr. Patel`, `My wife`, `❤️ Mom`. */
+export function getShortName(name: string): string {
+  return FIRST_NAME_PATTERN.exec(name.trim())?.[0] ?? name.trim();
 }
 
-/** Lists the emergency number and first names. Contacts who share a first name get full names. */
+/** Lists the emergency number and short names. Contacts who share a short name get full names. */
 export function formatRecipientNames(
   t: TFunction,
   recipients: readonly Pick<Recipient, 'name' | 'number'>[],
 ): string {
   const fullNames = recipients.map(({ name, number }) => name ?? number);
   const names = fullNames.map((fullName) => {
-    const firstName = getFirstName(fullName);
-    const isUnique = fullNames.filter((name) => getFirstName(name) === firstName).length === 1;
-    return isUnique ? firstName : fullName;
+    const shortName = getShortName(fullName);
+    const isUnique = fullNames.filter((name) => getShortName(name) === shortName).length === 1;
+    return isUnique ? shortName : fullName;
   });
   return formatList(t, names);
 }

@@ -6,7 +6,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import type { Contact } from '../../domain/contact';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getFirstName } from '../../i18n/formatters';
+import { getShortName } from '../../i18n/formatters';
 
 export function IntroductionBanner({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function IntroductionBanner({ contact }: { contact: Contact }): ReactElem
     <Banner
       icon="message-circle"
       tone={introduction.hasFailed ? 'warning' : 'brand'}
-      title={t('contacts.introduction.title', { name: getFirstName(contact.name) })}
+      title={t('contacts.introduction.title', { name: getShortName(contact.name) })}
       message={failureMessage ?? t('contacts.introduction.body')}
       action={{
         label: t('common.text'),

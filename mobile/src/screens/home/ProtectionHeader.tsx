@@ -7,7 +7,7 @@ import { TitleBar } from '../../components/TitleBar';
 import type { ProtectionStatus } from '../../domain/readinessCheck';
 import { useAppState } from '../../hooks/useAppState';
 import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
-import { getFirstName } from '../../i18n/formatters';
+import { getShortName } from '../../i18n/formatters';
 import { selectReadiness } from '../../runtime/selectors';
 import type { Tone } from '../../theme/palettes';
 
@@ -25,7 +25,7 @@ const STATUS_ICONS: Record<ProtectionStatus, { icon: IconName; tone: Tone }> = {
 export function ProtectionHeader(): ReactElement {
   const { t } = useTranslation();
   const status = useAppState((state) => selectReadiness(state).status);
-  const name = useAppState((state) => getFirstName(state.profile?.driverName ?? ''));
+  const name = useAppState((state) => getShortName(state.profile?.driverName ?? ''));
   const title = t(`home.status.${status}.title`);
   useScreenAnnouncement(title);
 
