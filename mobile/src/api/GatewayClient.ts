@@ -8,7 +8,7 @@ import type { components } from './schema.generated';
 
 type Schemas = components['schemas'];
 
-export const GATEWAY_TIMEOUT_MS = 8000;
+const GATEWAY_TIMEOUT_MS = 8000;
 
 const RECIPIENT_REJECTION_CODES = [
   'emergency_number_unsupported',

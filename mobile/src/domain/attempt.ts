@@ -87,10 +87,10 @@ export function getNativeRetryChanges(
   simIds: readonly number[],
   failedSimId: number | null,
 ): MessageChanges {
-  const nextSimIndex = (simIds.findIndex((simId) => simId === failedSimId) + 1) % simIds.length;
+  const failedSimIndex = simIds.findIndex((simId) => simId === failedSimId);
   const hasUntriedSim = message.nativeAttemptCount < simIds.length;
   return {
-    simId: simIds[nextSimIndex] ?? null,
+    simId: simIds[failedSimIndex + 1] ?? simIds[0] ?? null,
     unansweredNativeCount: 0,
     nativeDueAt: submittedAt + (hasUntriedSim ? 0 : getRetryIntervalMs(message, submittedAt)),
   };

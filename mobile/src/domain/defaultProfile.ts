@@ -3,7 +3,7 @@ import { findEmergencyRegion } from './emergencyRegions';
 import type { RegionInfo } from './phoneStatus';
 import { MAX_CANCEL_WINDOW_SEC, SYSTEM_LOCALE, type Profile } from './profile';
 
-export const DEFAULT_EMERGENCY_NUMBER = '911';
+const DEFAULT_EMERGENCY_NUMBER = '911';
 
 export function createDefaultProfile(regionInfo: RegionInfo): Profile {
   const region = getCurrentRegion(regionInfo);

@@ -66,17 +66,20 @@ export function decodeDeviceEvent(packet: Uint8Array): DecodeResult {
   };
 }
 
+export function isDuplicateEvent(event: HandledEvent, earlierEvent: HandledEvent): boolean {
+  return (
+    event.bleId === earlierEvent.bleId &&
+    event.type === earlierEvent.type &&
+    event.uptimeMs === earlierEvent.uptimeMs &&
+    event.receivedAt - earlierEvent.receivedAt < DUPLICATE_WINDOW_MS
+  );
+}
+
 export function classifyDeviceEvent(
   event: HandledEvent,
   handledEvents: readonly HandledEvent[],
 ): DeviceEventType | 'duplicate' {
-  const isDuplicate = handledEvents.some(
-    (handled) =>
-      handled.bleId === event.bleId &&
-      handled.type === event.type &&
-      handled.uptimeMs === event.uptimeMs &&
-      event.receivedAt - handled.receivedAt < DUPLICATE_WINDOW_MS,
-  );
+  const isDuplicate = handledEvents.some((handled) => isDuplicateEvent(event, handled));
   return isDuplicate ? 'duplicate' : event.type;
 }
 

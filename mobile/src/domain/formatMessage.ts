@@ -14,9 +14,6 @@ import type { Profile } from './profile';
 import { toSmsText } from './smsText';
 import { formatClockTime, type Timestamp } from './time';
 
-export { selectMessageLanguage } from './messageLanguage';
-export type { MessageTemplates };
-
 export interface MessageContext {
   profile: Profile;
   incident: Pick<Incident, 'appReceivedAt' | 'deviceEventAt' | 'latestFix' | 'headingDeg'>;

@@ -14,8 +14,8 @@ export function isInCountdown(incident: Incident): boolean {
 }
 
 /** Whether the driver has said that no more of the alert should go out. */
-export function isEndedByDriver(incident: Incident): boolean {
-  return (incident.cancelledAt ?? incident.stoppedAt ?? incident.retractedAt) !== null;
+export function isEndedByDriver({ cancelledAt, stoppedAt, retractedAt }: Incident): boolean {
+  return cancelledAt !== null || stoppedAt !== null || retractedAt !== null;
 }
 
 export function getInitialMessages(incident: IncidentRecord): OutgoingMessage[] {

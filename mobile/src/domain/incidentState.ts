@@ -2,8 +2,8 @@ import type { IncidentPhase, IncidentRecord, IncidentState } from './incident';
 import { getInitialMessages, hasStartedCall, isInCountdown } from './incidentQueries';
 import { getTrackingEndsAt } from './locationTracking';
 import {
+  canSendAutomatically,
   isPending,
-  isRetrying,
   isSent,
   type MessageStatus,
   type OutgoingMessage,
@@ -25,7 +25,7 @@ export function deriveIncidentState(incident: IncidentRecord, now: Timestamp): I
 }
 
 export function deriveIncidentPhase(incident: IncidentRecord, now: Timestamp): IncidentPhase {
-  if (isInCountdown(incident) || incident.messages.some(isRetrying)) return 'active';
+  if (isInCountdown(incident) || incident.messages.some(canSendAutomatically)) return 'active';
   if (incident.phase !== 'active') return incident.phase;
   return now < getTrackingEndsAt(incident) ? 'active' : 'idle';
 }

@@ -78,6 +78,7 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
 }
 
 export function getCompassPoint(headingDeg: number): CompassPoint {
+  // From 337.5 degrees the index is 8, which is north again.
   return COMPASS_POINTS[Math.round(headingDeg / 45)] ?? 'north';
 }
 

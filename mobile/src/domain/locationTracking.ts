@@ -6,11 +6,17 @@ import {
   selectLocation,
   type LocationFix,
 } from './location';
-import { isRetrying } from './outgoingMessage';
+import { canSendAutomatically } from './outgoingMessage';
 import { MINUTE_MS, SECOND_MS, type Timestamp } from './time';
 
 export const MOVEMENT_TRACKING_MS = 15 * MINUTE_MS;
 export const BETTER_FIX_TRACKING_MS = 30 * MINUTE_MS;
+
+const REQUEST_INTERVALS_MS = {
+  beforeDeadline: 2 * SECOND_MS,
+  tracking: 10 * SECOND_MS,
+  unsentAlert: MINUTE_MS,
+};
 
 /** Below this speed a GPS heading is noise. */
 const MIN_HEADING_SPEED_MPS = 2;
@@ -23,7 +29,7 @@ function hasPreciseLocation({ locationQuality, accuracyM }: IncidentRecord): boo
   return locationQuality === 'fresh' && (accuracyM ?? Infinity) <= PRECISE_FIX_MAX_ACCURACY_M;
 }
 
-/** When locating ends for an incident with no countdown and no unsent initial message. */
+/** When locating ends, unless a countdown or an unsent alert extends it. 0 means at once. */
 export function getTrackingEndsAt(incident: IncidentRecord): Timestamp {
   if (incident.type === 'test' || isEndedByDriver(incident)) return 0;
   if (getInitialMessages(incident).length === 0) {
@@ -35,11 +41,12 @@ export function getTrackingEndsAt(incident: IncidentRecord): Timestamp {
 
 /** The time between location requests, or null when the incident needs none. */
 export function getLocationIntervalMs(incident: IncidentRecord, now: Timestamp): number | null {
-  if (isInCountdown(incident)) return 2 * SECOND_MS;
+  const { beforeDeadline, tracking, unsentAlert } = REQUEST_INTERVALS_MS;
+  if (isInCountdown(incident)) return beforeDeadline;
   if (incident.phase === 'active' && now < getTrackingEndsAt(incident)) {
-    return now < incident.deadlineAt ? 2 * SECOND_MS : 10 * SECOND_MS;
+    return now < incident.deadlineAt ? beforeDeadline : tracking;
   }
-  return getInitialMessages(incident).some(isRetrying) ? MINUTE_MS : null;
+  return getInitialMessages(incident).some(canSendAutomatically) ? unsentAlert : null;
 }
 
 function getHeadingChanges(incident: IncidentRecord, fix: LocationFix): Partial<IncidentRecord> {

@@ -117,7 +117,7 @@ export function isPending(message: OutgoingMessage): boolean {
 }
 
 /** False for a pending message that the server rejected and that waits for the SMS permission. */
-export function isRetrying(message: OutgoingMessage): boolean {
+export function canSendAutomatically(message: OutgoingMessage): boolean {
   return isPending(message) && !(message.isGatewayRejected && message.nextAttemptAt === null);
 }
 

@@ -29,18 +29,18 @@ function isFromTrackingPeriod(fix: LocationFix, { appReceivedAt }: IncidentRecor
 
 function listSupplementKinds(
   incident: IncidentRecord,
-  initial: OutgoingMessage,
+  initialMessage: OutgoingMessage,
   profile: Profile,
 ): MessageKind[] {
-  const isCrash = initial.kind === 'crash_alert';
-  if (initial.recipient.role === 'emergency') {
+  const isCrash = initialMessage.kind === 'crash_alert';
+  if (initialMessage.recipient.role === 'emergency') {
     return isCrash && hasCrashDetails(profile, incident.headingDeg) ? ['crash_details'] : [];
   }
   const kinds: MessageKind[] = isCrash ? ['contact_instructions'] : [];
   const { latestFix } = incident;
   const hasLink =
     latestFix !== null &&
-    (initial.reportedFix !== null || isFromTrackingPeriod(latestFix, incident));
+    (initialMessage.reportedFix !== null || isFromTrackingPeriod(latestFix, incident));
   return hasLink ? [...kinds, 'location_link'] : kinds;
 }
 
@@ -70,12 +70,12 @@ function canReportMovement(
 
 function findUpdateReason(
   incident: IncidentRecord,
-  initial: OutgoingMessage,
+  initialMessage: OutgoingMessage,
   updates: readonly OutgoingMessage[],
   now: Timestamp,
 ): LocationUpdateReason | null {
   const { latestFix, appReceivedAt } = incident;
-  const latestReport = updates.at(-1) ?? initial;
+  const latestReport = updates.at(-1) ?? initialMessage;
   if (!isSent(latestReport)) return null;
   if (latestFix === null || getLocationQuality(latestFix, appReceivedAt) !== 'fresh') return null;
   // A late alert whose text was already fixed still needs the position that it could not carry.
@@ -94,17 +94,17 @@ function findUpdateReason(
 
 function planRecipientFollowUps(
   incident: IncidentRecord,
-  initial: OutgoingMessage,
+  initialMessage: OutgoingMessage,
   profile: Profile,
   now: Timestamp,
 ): MessageDraft[] {
-  const { recipient } = initial;
+  const { recipient } = initialMessage;
   const messages = incident.messages.filter(
     (message) => message.recipient.number === recipient.number,
   );
   const updates = messages.filter(({ kind }) => kind === 'location_update');
-  const updateReason = findUpdateReason(incident, initial, updates, now);
-  const supplements = listSupplementKinds(incident, initial, profile)
+  const updateReason = findUpdateReason(incident, initialMessage, updates, now);
+  const supplements = listSupplementKinds(incident, initialMessage, profile)
     .filter((kind) => !messages.some((message) => message.kind === kind))
     .map((kind) => ({ kind, recipient }));
   return updateReason
@@ -118,9 +118,10 @@ export function planFollowUps(
   profile: Profile,
   now: Timestamp,
 ): MessageDraft[] {
-  if (incident.phase === 'archived' || isInCountdown(incident) || isEndedByDriver(incident))
+  if (incident.phase === 'archived' || isInCountdown(incident) || isEndedByDriver(incident)) {
     return [];
+  }
   return getInitialMessages(incident)
     .filter(isSent)
-    .flatMap((initial) => planRecipientFollowUps(incident, initial, profile, now));
+    .flatMap((initialMessage) => planRecipientFollowUps(incident, initialMessage, profile, now));
 }

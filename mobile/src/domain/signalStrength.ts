@@ -5,8 +5,8 @@ export type SignalStrength = 'strong' | 'fair' | 'weak';
 const STRONG_SIGNAL_MIN_DBM = -65;
 const FAIR_SIGNAL_MIN_DBM = -80;
 
-/** RSSI varies by several dB between advertisements, so a smaller lead says nothing about distance. */
-const CLOSEST_DEVICE_MIN_LEAD_DB = 6;
+/** RSSI varies by several dB between advertisements, so a smaller margin says nothing about distance. */
+const CLOSEST_DEVICE_MIN_MARGIN_DB = 6;
 
 export function getSignalStrength(rssi: number): SignalStrength {
   if (rssi >= STRONG_SIGNAL_MIN_DBM) return 'strong';
@@ -17,5 +17,5 @@ export function getSignalStrength(rssi: number): SignalStrength {
 export function findClosestDevice(devices: readonly DiscoveredDevice[]): DiscoveredDevice | null {
   const [strongest, secondStrongest] = [...devices].sort((left, right) => right.rssi - left.rssi);
   if (!strongest || !secondStrongest) return null;
-  return strongest.rssi - secondStrongest.rssi >= CLOSEST_DEVICE_MIN_LEAD_DB ? strongest : null;
+  return strongest.rssi - secondStrongest.rssi >= CLOSEST_DEVICE_MIN_MARGIN_DB ? strongest : null;
 }

@@ -103,6 +103,11 @@ export class IncidentStore {
     if (incidents !== this.listIncidents()) this.store.setState({ incidents });
   }
 
+  /** Derives `state` and `phase` again, for the current time. */
+  refreshDerivedState(id: string): void {
+    this.updateIncident(id, {});
+  }
+
   addMessages(incidentId: string, drafts: readonly MessageDraft[]): void {
     if (drafts.length === 0) return;
     const now = this.clock.getTime();

@@ -52,7 +52,7 @@ export function createRuntimeContext(adapters: Adapters): RuntimeContext {
   };
 }
 
-/** Rereads the two facts that an alert depends on and that change with no event. */
+/** Rereads `regionInfo` and `isLocked`, which change with no event. */
 export function refreshRegionAndLock({ adapters, appStore }: RuntimeContext): void {
   try {
     appStore.setState({

@@ -30,8 +30,9 @@ export class AlarmController {
   private updateAlarm(incident: IncidentRecord | null): void {
     const { adapters, appStore, i18n } = this.context;
     if ((incident?.id ?? null) === this.alarmIncidentId) return;
-    if (this.alarmIncidentId !== null)
+    if (this.alarmIncidentId !== null) {
       runDetached(this.context, 'stop alarm', () => adapters.alarm.stopAlarm());
+    }
     this.alarmIncidentId = incident?.id ?? null;
     if (incident === null) return;
 

@@ -1,5 +1,5 @@
 import type { AlertJournal } from '../../domain/alertJournal';
-import { classifyDeviceEvent } from '../../domain/deviceEvent';
+import { isDuplicateEvent } from '../../domain/deviceEvent';
 import type { IncidentRecord } from '../../domain/incident';
 import { isEndedByDriver, isInCountdown } from '../../domain/incidentQueries';
 import type { SosHandler } from '../calls/SosHandler';
@@ -17,21 +17,25 @@ export class EarlyIncidentMerger {
   ) {}
 
   mergeIncident(incident: IncidentRecord, storedJournal: AlertJournal): void {
-    const storedEvents = this.context.incidents
-      .getJournal()
-      .handledEvents.filter(({ incidentId }) => incidentId === incident.id)
-      .map((event) =>
-        storedJournal.handledEvents.find(
-          (stored) => classifyDeviceEvent(event, [stored]) === 'duplicate',
-        ),
-      );
-    const [firstEvent] = storedEvents;
-    if (firstEvent && storedEvents.every(Boolean))
-      this.mergeDuplicate(incident, firstEvent.incidentId);
-    else this.alertLoadedContacts(incident);
+    const originalId = this.findOriginalId(incident, storedJournal);
+    if (originalId === undefined) this.alertLoadedContacts(incident);
+    else this.mergeDuplicate(incident, originalId);
   }
 
-  /** Every packet of `duplicate` was a repeat of one that an earlier process had handled. */
+  /** The id of an earlier process's incident, if every packet of `incident` was a repeat. */
+  private findOriginalId(
+    incident: IncidentRecord,
+    storedJournal: AlertJournal,
+  ): string | undefined {
+    const { handledEvents } = this.context.incidents.getJournal();
+    const originalEvents = handledEvents
+      .filter(({ incidentId }) => incidentId === incident.id)
+      .map((event) =>
+        storedJournal.handledEvents.find((stored) => isDuplicateEvent(event, stored)),
+      );
+    return originalEvents.includes(undefined) ? undefined : originalEvents[0]?.incidentId;
+  }
+
   private mergeDuplicate(duplicate: IncidentRecord, originalId: string): void {
     const { incidents } = this.context;
     if (isInCountdown(duplicate)) {
@@ -53,8 +57,9 @@ export class EarlyIncidentMerger {
     if (isInCountdown(incident) || isEndedByDriver(incident)) return;
     if (incident.type !== 'crash' && incident.type !== 'sos') return;
     const { appStore, clock } = this.context;
-    if (incident.type === 'sos' && clock.getTime() < incident.deadlineAt)
+    if (incident.type === 'sos' && clock.getTime() < incident.deadlineAt) {
       this.sosHandler.callSosContact(incident.id);
+    }
     enqueueInitialMessages(
       this.context,
       incident.id,

@@ -39,7 +39,8 @@ export class IncidentLifecycle {
     const trackingEndsAt = getTrackingEndsAt(incident);
     const isFinishedCall =
       incident.type === 'manual' && incident.messages.length === 0 && now >= trackingEndsAt;
-    this.context.incidents.updateIncident(incident.id, isFinishedCall ? { isDismissed: true } : {});
+    if (isFinishedCall) this.context.incidents.updateIncident(incident.id, { isDismissed: true });
+    this.context.incidents.refreshDerivedState(incident.id);
     return [incident.deadlineAt, trackingEndsAt, expiresAt].filter((time) => time > now);
   }
 }

@@ -29,8 +29,9 @@ function mergeJournals(older: AlertJournal, newer: AlertJournal): AlertJournal {
 }
 
 function isUnsentCrash(incident: IncidentRecord, now: Timestamp): boolean {
-  if (incident.type !== 'crash' || now >= incident.appReceivedAt + INCIDENT_LIFETIME_MS)
+  if (incident.type !== 'crash' || now >= incident.appReceivedAt + INCIDENT_LIFETIME_MS) {
     return false;
+  }
   return isInCountdown(incident) || getInitialMessages(incident).some(isPending);
 }
 
@@ -63,10 +64,11 @@ export class IncidentResumer {
     });
     clock.setTime(now);
     for (const incident of stored.incidents) {
-      if (isUnsentCrash(incident, now))
+      if (isUnsentCrash(incident, now)) {
         this.resumeCrash(incident, now - (stored.checkpoint?.savedAt ?? 0));
-      else if (incident.type === 'test' || incident.state === 'cancelled')
+      } else if (incident.type === 'test' || incident.state === 'cancelled') {
         this.closeIncident(incident);
+      }
     }
     return stored.journal;
   }
@@ -80,8 +82,9 @@ export class IncidentResumer {
     this.lastRun = { at: now, activeIds: activeIncidents.map(({ id }) => id) };
     if (now - at <= MAX_RESUME_GAP_MS) return;
     for (const incident of activeIncidents) {
-      if (activeIds.includes(incident.id) && isUnsentCrash(incident, now))
+      if (activeIds.includes(incident.id) && isUnsentCrash(incident, now)) {
         this.resumeCrash(incident, now - at);
+      }
     }
   }
 

@@ -1,5 +1,9 @@
 import type { IncidentRecord } from '../../domain/incident';
-import { getInitialMessages, selectPresentedIncident } from '../../domain/incidentQueries';
+import {
+  getInitialMessages,
+  isEndedByDriver,
+  selectPresentedIncident,
+} from '../../domain/incidentQueries';
 import { isPending } from '../../domain/outgoingMessage';
 import { SECOND_MS, type Timestamp } from '../../domain/time';
 import type { LocalNotification } from '../../interfaces/Notifier';
@@ -16,17 +20,18 @@ import { Reconciler } from '../support/Reconciler';
 /** How long after the deadline the system warns, if the app has not reported an outcome. */
 const WATCHDOG_DELAY_MS = 5 * SECOND_MS;
 
-type Result = 'sent' | 'partial' | 'retrying' | 'failed' | 'noContacts';
-type Outcome = Result | 'unknown' | 'cancelled' | 'stopped' | 'testEnded' | 'callOnly';
+type NotifiedOutcome = 'sent' | 'partial' | 'retrying' | 'failed' | 'noContacts';
+type Outcome = NotifiedOutcome | 'unknown' | 'cancelled' | 'stopped' | 'testEnded' | 'callOnly';
 
 function getOutcome(incident: IncidentRecord): Outcome {
   const { type, state, messages, deliveries } = incident;
   if (state === 'countdown' || state === 'sending') return 'unknown';
   if (type === 'test') return 'testEnded';
   if (state === 'cancelled') return 'cancelled';
-  if ((incident.stoppedAt ?? incident.retractedAt) !== null) return 'stopped';
-  if (messages.length === 0)
+  if (isEndedByDriver(incident)) return 'stopped';
+  if (messages.length === 0) {
     return type === 'sos' && deliveries.length === 0 ? 'noContacts' : 'callOnly';
+  }
   if (state === 'sent' || state === 'partial') return state;
   return getInitialMessages(incident).some(isPending) ? 'retrying' : 'failed';
 }
@@ -34,7 +39,7 @@ function getOutcome(incident: IncidentRecord): Outcome {
 /** When service returns, texts are confirmed one by one; only the end of that is worth announcing. */
 function isOutcomeChanging(incident: IncidentRecord): boolean {
   return getInitialMessages(incident).some(
-    ({ openAttempt, status }) => status === 'pending' && openAttempt !== null,
+    (message) => isPending(message) && message.openAttempt !== null,
   );
 }
 
@@ -61,22 +66,28 @@ export class OutcomeAnnouncer {
   }
 
   private announceChanges(now: Timestamp): void {
-    const { incidents } = this.context;
-    for (const incidentId of this.announcedOutcomes.keys()) {
-      if (incidents.findIncident(incidentId)) continue;
-      this.announcedOutcomes.delete(incidentId);
-      if (this.expiredIds.delete(incidentId)) continue;
-      removeNotification(this.context, getNotificationId(incidentId));
-    }
-    for (const incident of incidents.listIncidents()) {
+    this.clearRemovedIncidents();
+    for (const incident of this.context.incidents.listIncidents()) {
       if (incident.phase === 'archived') this.expiredIds.add(incident.id);
       const outcome = getOutcome(incident);
       const announced = this.announcedOutcomes.get(incident.id);
-      if (outcome === announced || (announced === 'retrying' && isOutcomeChanging(incident)))
+      if (outcome === announced || (announced === 'retrying' && isOutcomeChanging(incident))) {
         continue;
+      }
       this.announcedOutcomes.set(incident.id, outcome);
       this.updateNotification(incident, outcome, now);
       this.speakOutcome(incident, outcome);
+    }
+  }
+
+  private clearRemovedIncidents(): void {
+    for (const incidentId of this.announcedOutcomes.keys()) {
+      if (this.context.incidents.findIncident(incidentId)) continue;
+      if (!this.expiredIds.has(incidentId)) {
+        removeNotification(this.context, getNotificationId(incidentId));
+      }
+      this.announcedOutcomes.delete(incidentId);
+      this.expiredIds.delete(incidentId);
     }
   }
 
@@ -92,7 +103,10 @@ export class OutcomeAnnouncer {
     }
   }
 
-  private buildNotification(incidentId: string, outcome: Result | 'unknown'): LocalNotification {
+  private buildNotification(
+    incidentId: string,
+    outcome: NotifiedOutcome | 'unknown',
+  ): LocalNotification {
     return {
       id: getNotificationId(incidentId),
       priority: 'urgent',

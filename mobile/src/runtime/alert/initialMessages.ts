@@ -1,5 +1,5 @@
 import { getInitialMessages } from '../../domain/incidentQueries';
-import type { InitialMessageKind } from '../../domain/outgoingMessage';
+import type { InitialMessageKind, MessageDraft } from '../../domain/outgoingMessage';
 import type { Recipient } from '../../domain/recipient';
 import type { RuntimeContext } from '../RuntimeContext';
 
@@ -12,13 +12,15 @@ export function enqueueInitialMessages(
 ): void {
   const incident = incidents.findIncident(incidentId);
   if (incident === undefined) return;
-  const alertedNumbers = getInitialMessages(incident).map(({ recipient }) => recipient.number);
-  const drafts = recipients
-    .filter(({ number }) => !alertedNumbers.includes(number))
-    // The emergency text number can also be saved as a contact.
-    .filter(
-      (recipient) => recipients.find(({ number }) => number === recipient.number) === recipient,
-    )
-    .map((recipient) => ({ kind, recipient }));
+  const queuedNumbers = new Set(
+    getInitialMessages(incident).map(({ recipient }) => recipient.number),
+  );
+  const drafts: MessageDraft[] = [];
+  for (const recipient of recipients) {
+    if (queuedNumbers.has(recipient.number)) continue;
+    // `recipients` holds the emergency text number twice when it is also saved as a contact.
+    queuedNumbers.add(recipient.number);
+    drafts.push({ kind, recipient });
+  }
   incidents.addMessages(incidentId, drafts);
 }

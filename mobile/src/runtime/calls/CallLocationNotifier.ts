@@ -1,5 +1,6 @@
 import type { IncidentRecord } from '../../domain/incident';
 import { formatDegrees, getLocationQuality } from '../../domain/location';
+import { roundAccuracyM } from '../../domain/locationLink';
 import type { RuntimeContext } from '../RuntimeContext';
 import { removeNotification, showNotification } from '../support/notifications';
 import { Reconciler } from '../support/Reconciler';
@@ -41,7 +42,7 @@ export class CallLocationNotifier {
     if (latestFix === null || quality === 'none') return null;
     const position = this.context.i18n.t(`notifications.location.${quality}`, {
       coordinates: `${formatDegrees(latestFix.lat)}, ${formatDegrees(latestFix.lon)}`,
-      accuracy: Math.ceil(latestFix.accuracyM),
+      accuracy: roundAccuracyM(latestFix.accuracyM),
     });
     const address = [latestFix.address?.street, latestFix.address?.locality]
       .filter(Boolean)

@@ -24,7 +24,7 @@ export class GatewayChannel {
     if (this.context.incidents.getJournal().serverDeletionIds.includes(incident.id)) return false;
     // As the only channel it is always tried, so that each failure is logged.
     if (isOnlyChannel) return true;
-    // A request that cannot succeed can still time out, which fixes the text for the native attempts too.
+    // A request that cannot succeed can still time out, and the text could then no longer change.
     const isExcluded =
       gatewayCapabilities !== null &&
       !canGatewayReach(message.recipient.number, gatewayCapabilities);

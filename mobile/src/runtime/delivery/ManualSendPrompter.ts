@@ -44,8 +44,9 @@ export class ManualSendPrompter {
 
   openNextComposer(incidentId: string): void {
     const message = findManualMessage(this.context.incidents.findIncident(incidentId));
-    if (message)
+    if (message) {
       runDetached(this.context, 'open composer', () => this.openComposer(incidentId, message.id));
+    }
   }
 
   /** Prompts once for texts that were queued together; the status screen offers the others. */

@@ -7,7 +7,7 @@ const MAX_PART_COUNT = 28;
 const MAX_SUPPLEMENT_PART_COUNT = 10;
 
 /** Slightly over a minute, because Android stamps a submission later than the app does. */
-export const SMS_LIMIT_WINDOW_MS = MINUTE_MS + 100;
+const SMS_LIMIT_WINDOW_MS = MINUTE_MS + 100;
 
 type Submission = AlertJournal['nativeSubmissions'][number];
 

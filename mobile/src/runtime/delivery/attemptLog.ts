@@ -34,8 +34,9 @@ export function recordSubmission(
     messageId: message.id,
   });
   incidents.updateMessage(message, getSubmissionChanges(message, attempt, incident.latestFix));
-  if (isInitialMessage(message))
+  if (isInitialMessage(message)) {
     incidents.updateIncident(incident.id, { messageText: attempt.text });
+  }
   return attempt;
 }
 

@@ -1,9 +1,6 @@
 import { getFixedText } from '../../domain/attempt';
-import {
-  formatMessage,
-  selectMessageLanguage,
-  type MessageContext,
-} from '../../domain/formatMessage';
+import { formatMessage, type MessageContext } from '../../domain/formatMessage';
+import { selectMessageLanguage } from '../../domain/messageLanguage';
 import type { MessageKind } from '../../domain/outgoingMessage';
 import type { QueueEntry } from '../../domain/pendingMessages';
 import type { Recipient } from '../../domain/recipient';

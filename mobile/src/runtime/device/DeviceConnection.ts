@@ -62,8 +62,9 @@ export class DeviceConnection {
 
   private readSignalStrength(): void {
     const { connection } = this;
-    if (connection === null || this.context.appStore.getState().device?.state !== 'connected')
+    if (connection === null || this.context.appStore.getState().device?.state !== 'connected') {
       return;
+    }
     runDetached(this.context, 'read signal strength', async () => {
       const deviceRssi = await connection.readRssi();
       if (connection === this.connection) this.context.appStore.setState({ deviceRssi });
@@ -110,8 +111,9 @@ export class DeviceConnection {
     this.failureCount = 0;
     this.watchHeartbeats(device);
     const { isHeartbeatMissing } = this.context.appStore.getState();
-    if (!isHeartbeatMissing)
+    if (!isHeartbeatMissing) {
       updateDevice(this.context, { lastSeenAt: this.context.clock.getTime() });
+    }
     updateDevice(this.context, { state: 'connected' });
     runDetached(this.context, 'read firmware', async () => {
       const firmware = await connection?.readFirmware();
@@ -122,7 +124,7 @@ export class DeviceConnection {
   private handlePacket(device: Device, bytes: Uint8Array): void {
     const event = this.packetHandler.handlePacket(device.bleId, bytes);
     if (event === null) return;
-    this.expectsHeartbeats ||= event.type === 'heartbeat';
+    if (event.type === 'heartbeat') this.expectsHeartbeats = true;
     this.watchHeartbeats(device);
     const { appStore, clock } = this.context;
     updateDevice(this.context, { lastSeenAt: clock.getTime(), batteryPct: event.batteryPct });
@@ -145,7 +147,8 @@ export class DeviceConnection {
 
     const attemptMs = this.context.clock.getTime() - this.attemptStartedAt;
     if (this.isIos() && attemptMs >= IOS_INSTANT_FAILURE_MS) this.failureCount = 0;
-    const delayMs = this.getReconnectDelayMs(this.failureCount++);
+    const delayMs = this.getReconnectDelayMs(this.failureCount);
+    this.failureCount += 1;
     if (delayMs === 0) this.openConnection(device);
     else this.timer.start(delayMs, () => this.openConnection(device));
   }

@@ -34,8 +34,9 @@ export function persistDeviceStatus(context: RuntimeContext): void {
     ],
     () => {
       const { device } = context.appStore.getState();
-      if (device !== null)
+      if (device !== null) {
         saveSettingsDetached(context, { device: pairedDeviceSchema.parse(device) });
+      }
     },
   );
 }

@@ -72,8 +72,9 @@ export class LocationResolver {
 
   /** A cached fix from the future predates a change of the clock, so its age is unknown. */
   private applyEarlierFix(fix: LocationFix | null): void {
-    if (fix !== null && fix.timestamp <= this.context.clock.getTime() + SECOND_MS)
+    if (fix !== null && fix.timestamp <= this.context.clock.getTime() + SECOND_MS) {
       this.applyFix(fix);
+    }
   }
 
   private applyFix(fix: LocationFix): void {

@@ -7,7 +7,7 @@ import type { InstallToken } from './InstallToken';
 import type { ServerEraser } from './ServerEraser';
 import { markHistoryChanged } from './storageAccess';
 
-/** "Delete all my data". */
+/** Implements "Delete all my data": memory at once, then both stores and the server's rows. */
 export class DataEraser {
   /** Once true, nothing that was stored before may be loaded. */
   hasDeletedData = false;
@@ -52,8 +52,8 @@ export class DataEraser {
   private async eraseStorage(): Promise<void> {
     const { appStore, database, incidents, secrets } = this.context;
     if (!appStore.getState().isErasurePending) return;
-    // Each store is erased even when the other fails, and then makes the next start erase the other:
-    // the database by having no `isInitialized`, and the secure store by `isErasurePending`.
+    // If one store fails, the other makes the next start repeat the erasure: an erased database
+    // has no `isInitialized` setting, and an erased secure store has `isErasurePending`.
     const [, retiredTokens] = await Promise.all([
       database.openDatabase().then((repositories) => repositories.eraseAll()),
       secrets.saveSecret('isErasurePending', true).then(() => secrets.eraseSecrets()),

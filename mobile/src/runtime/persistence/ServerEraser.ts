@@ -31,8 +31,9 @@ export class ServerEraser {
   }
 
   resumeIncidentErasures(): void {
-    for (const incidentId of this.context.incidents.getJournal().serverDeletionIds)
+    for (const incidentId of this.context.incidents.getJournal().serverDeletionIds) {
       this.eraseIncident(incidentId);
+    }
   }
 
   /** `DELETE /me` covers every incident, and a request with the next token would erase nothing. */
@@ -75,7 +76,8 @@ export class ServerEraser {
   }
 
   private assertOnline(): void {
-    if (!this.context.appStore.getState().isOnline)
+    if (!this.context.appStore.getState().isOnline) {
       throw new Error('the phone has no data connection');
+    }
   }
 }

@@ -8,10 +8,10 @@ import { observeChanges } from '../support/observeChanges';
 /** `DisconnectNotifier` reports the device, and the system reports the phone's battery. */
 const UNREPORTED_CHECK_IDS: CheckId[] = ['device', 'phoneBattery'];
 
-/** These fail briefly in every tunnel or restart, so they are judged once per device connection. */
+/** These fail briefly in every tunnel or restart, so they are evaluated once per device connection. */
 const TRANSIENT_CHECK_IDS: CheckId[] = ['data', 'server', 'sim', 'contacts', 'service'];
 
-/** Whether a failing check deserves its own notification beside the others that failed with it. */
+/** False for a failure that another one in `lostIds` explains, or that has a fallback route. */
 function shouldNotify({ id, hop, result }: ReadinessCheck, lostIds: readonly CheckId[]): boolean {
   if (id === 'backgroundLocationPermission') return !lostIds.includes('locationPermission');
   if (id === 'contacts') return lostIds.length === 1;

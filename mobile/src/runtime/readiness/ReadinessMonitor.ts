@@ -11,12 +11,12 @@ import { ProblemNotifier } from './ProblemNotifier';
 
 const RECHECK_INTERVAL_MS = MINUTE_MS;
 
-/** `GET /me` registers the token, so it waits for the stored one and for something to protect. */
+/** `GET /me` registers the token, so it waits for the stored one, and for a device or contact. */
 function selectNeedsServer({ device, contacts, storageStatus }: AppState): boolean {
   return storageStatus === 'ready' && (device !== null || contacts.length > 0);
 }
 
-/** Collects the facts that `evaluateReadiness` judges. */
+/** Reads the phone and server statuses that `evaluateReadiness` takes as input. */
 export class ReadinessMonitor {
   private readonly problemNotifier: ProblemNotifier;
   private readonly recheckTimer: Timer;
@@ -81,7 +81,8 @@ export class ReadinessMonitor {
 
   private async checkServer(): Promise<void> {
     const { appStore, clock, gateway } = this.context;
-    const requestNumber = ++this.serverRequestCount;
+    this.serverRequestCount += 1;
+    const requestNumber = this.serverRequestCount;
     if (!appStore.getState().isOnline || !selectNeedsServer(appStore.getState())) return;
 
     const startedAt = clock.getTime();

@@ -26,6 +26,7 @@ export class ContactEditor {
   async saveContact(draft: ContactDraft, contactId?: string): Promise<void> {
     const saved =
       contactId === undefined ? this.createContact(draft) : this.editContact(contactId, draft);
+    // At most one contact has `callOnSos`.
     const contacts = this.listContacts().map((contact) =>
       contact.id === saved.id
         ? saved
