@@ -1,7 +1,7 @@
-import { runScript } from './runScript';
+import { runNpmScript } from './runNpmScript';
 
 test("prints one line of JSON for each path, relative to the caller's directory", () => {
-  const { stdout, status } = runScript(
+  const { stdout, status } = runNpmScript(
     'simulate',
     'scenarios/late-cancel.json',
     'scenarios/sms-failover.json',
@@ -16,7 +16,7 @@ test("prints one line of JSON for each path, relative to the caller's directory"
 });
 
 test('exits with status 1 and names the file and field of an invalid scenario', () => {
-  const result = runScript('simulate', '../package.json');
+  const result = runNpmScript('simulate', '../package.json');
 
   expect(result).toMatchObject({
     status: 1,

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
-import { describeError, runCommand } from './command';
+import { describeError, runMain } from '../commandLine';
 import { runScenario } from './runScenario';
 import { parseScenario, type Scenario } from './scenario';
 
@@ -17,7 +17,7 @@ async function readScenario(path: string): Promise<Scenario> {
   }
 }
 
-runCommand(async () => {
+runMain(async () => {
   const paths = process.argv.slice(2);
   if (paths.length === 0) throw new Error('usage: npm run --silent simulate -- FILE...');
   for (const scenario of await Promise.all(paths.map(readScenario))) {

@@ -45,8 +45,9 @@ function formatIncident(record: IncidentRecord): IncidentOutput {
 /** Includes the countdown's notification, which the alarm posts. */
 function recordNotifications({ phone, clock }: TestRuntime): ScenarioResult['notifications'] {
   const notifications: ScenarioResult['notifications'] = [];
-  const addTitle = (title: string): number =>
+  const addTitle = (title: string): void => {
     notifications.push({ atMs: clock.getElapsedMs(), title });
+  };
   phone.observeEvents((event) => {
     if (event.type === 'notification_shown') addTitle(event.notification.title);
     if (event.type === 'alarm_started') addTitle(event.content.title);

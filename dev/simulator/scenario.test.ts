@@ -1,4 +1,4 @@
-import { describeError } from './command';
+import { describeError } from '../commandLine';
 import { parseScenario } from './scenario';
 
 function getErrorMessage(input) {

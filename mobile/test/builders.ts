@@ -1,4 +1,4 @@
-import type { Contact, ContactDraft } from '../src/domain/contact';
+import type { ContactDraft } from '../src/domain/contact';
 import type { Delivery } from '../src/domain/delivery';
 import { createIncident, type IncidentRecord } from '../src/domain/incident';
 import type { LocationFix } from '../src/domain/location';
@@ -51,16 +51,6 @@ export function buildContactDraft(overrides: Partial<ContactDraft> = {}): Contac
     phoneE164: MAYA_NUMBER,
     role: 'designated',
     callOnSos: false,
-    ...overrides,
-  };
-}
-
-export function buildContact(overrides: Partial<Contact> = {}): Contact {
-  return {
-    ...buildContactDraft(),
-    id: 'contact-1',
-    createdAt: DEFAULT_START_TIME,
-    introducedAt: null,
     ...overrides,
   };
 }

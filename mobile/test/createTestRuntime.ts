@@ -12,6 +12,7 @@ import { SAMPLE_CONTACTS, SAMPLE_DRIVER, SAMPLE_POSITION } from './builders';
 import { FakeClock } from './fakes/FakeClock';
 import type { Position } from './fakes/FakeLocationProvider';
 import { FakePhone } from './fakes/FakePhone';
+import { pairDevice } from './pairDevice';
 
 interface SeedData {
   /** Merged into the sample driver; null stores no profile. */
@@ -59,15 +60,6 @@ const SAMPLE_DATA: SeedData = {
   isPaired: true,
   isOnboarded: true,
 };
-
-async function pairDevice({ runtime, phone, advanceTime }: TestRuntime): Promise<void> {
-  const { bleId, name, rssi } = phone.device;
-  runtime.pairing.pairDevice({ bleId, name, rssi });
-  await advanceTime(0);
-  const { status } = runtime.pairingStore.getState();
-  if (status !== 'paired') throw new Error(`pairing status must be "paired", got "${status}"`);
-  runtime.pairing.stopPairing();
-}
 
 async function seedData(testRuntime: TestRuntime, options: TestRuntimeOptions): Promise<void> {
   const { runtime, phone, advanceTime } = testRuntime;

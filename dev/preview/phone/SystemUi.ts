@@ -41,8 +41,9 @@ export class SystemUi {
     const { notifier } = this.phone;
     if (this.store.getState().screenState === 'locked') this.setScreenState('foreground');
     // The app can remove the notification as it opens.
-    if (notifier.visible.some((notification) => notification.id === id))
+    if (notifier.visible.some((notification) => notification.id === id)) {
       notifier.tapNotification(id);
+    }
     this.store.setState({ screenState: 'foreground' });
   }
 

@@ -110,8 +110,9 @@ function applySetting<Name extends SettingName>(
 }
 
 export function applySettings(phone: FakePhone, changes: SettingChanges): void {
-  for (const name of Object.keys(SETTERS) as SettingName[])
+  for (const name of Object.keys(SETTERS) as SettingName[]) {
     applySetting(phone, name, changes[name]);
+  }
 }
 
 /** A permission that iOS lacks keeps its stored state, for a switch back to Android. */

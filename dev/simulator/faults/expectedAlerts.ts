@@ -85,9 +85,9 @@ export function listExpectedAlerts(trace: Trace, timeline: FaultTimeline): Expec
 
     const earlierMs = receivedAtMsByHex.get(event.hex);
     if (earlierMs !== undefined) {
-      const mayBeForgotten =
+      const mayLackRecord =
         timeline.mayBeLost(earlierMs, event.atMs) || timeline.mayHaveExpired(earlierMs, event.atMs);
-      if (!mayBeForgotten || incidentId === undefined) continue;
+      if (!mayLackRecord || incidentId === undefined) continue;
     }
     receivedAtMsByHex.set(event.hex, event.atMs);
 

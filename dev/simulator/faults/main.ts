@@ -4,7 +4,7 @@ import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
 import { SECOND_MS } from '../../../mobile/src/domain/time';
-import { describeError, parseOptions, runCommand } from '../command';
+import { describeError, parseOptions, runMain } from '../../commandLine';
 import { checkSeed } from './checkSchedule';
 
 const optionsSchema = z.object({
@@ -47,8 +47,12 @@ async function distributeSeeds({ seconds, count, cores, seed: firstSeed }: Optio
         console.log(failureLine);
       }
       const isFinished = nextSeed - firstSeed >= count || performance.now() >= endsAtMs;
-      if (isFinished) return void worker.disconnect();
-      seed = nextSeed++;
+      if (isFinished) {
+        worker.disconnect();
+        return;
+      }
+      seed = nextSeed;
+      nextSeed += 1;
       worker.send(seed);
     });
     const [exitCode] = await once(worker, 'exit');
@@ -63,7 +67,7 @@ async function distributeSeeds({ seconds, count, cores, seed: firstSeed }: Optio
 }
 
 if (cluster.isPrimary) {
-  runCommand(async () => distributeSeeds(parseOptions(optionsSchema)));
+  runMain(async () => distributeSeeds(parseOptions(optionsSchema)));
 } else {
   const requestSeed = (previousResult: SeedResult): void => void process.send?.(previousResult);
   process.on('message', (seed: number) => void runSeed(seed).then(requestSeed));

@@ -44,7 +44,8 @@ export async function shrinkSchedule(
 ): Promise<ScenarioFile> {
   let smallestSchedule = schedule;
   // After a success the pass continues at the same index, because earlier candidates rarely fail.
-  for (let index = 0; ;) {
+  let index = 0;
+  while (true) {
     const candidate = [...listSmallerSchedules(smallestSchedule)][index];
     if (!candidate) break;
     if (await isFailing(candidate)) smallestSchedule = candidate;

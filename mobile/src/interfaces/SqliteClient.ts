@@ -8,7 +8,6 @@ export interface SqliteStatement {
     getFirstSync(): unknown;
   };
   executeForRawResultSync(params: SqliteValue[]): { getAllSync(): unknown[] };
-  finalizeSync(): void;
 }
 
 /** The part of expo-sqlite's database that Drizzle's driver uses. A statement can run many times. */

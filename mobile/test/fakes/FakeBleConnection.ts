@@ -5,7 +5,6 @@ import type { FakeDevice } from './FakeDevice';
 import type { FakeEnvironment } from './FakeEnvironment';
 
 export interface BleRadio {
-  connectDelayMs: number;
   /** Emits when the radio's state or a device's availability may have changed. */
   changes: Emitter;
   isUsable(): boolean;
@@ -24,7 +23,7 @@ export class FakeBleConnection implements BleConnection {
   ) {
     this.resources = [
       radio.changes.addListener(() => this.updateState()),
-      environment.responseClock.startTimer(radio.connectDelayMs, () => {
+      environment.responseClock.startTimer(0, () => {
         this.state = 'pending';
         this.updateState();
       }),
@@ -57,8 +56,9 @@ export class FakeBleConnection implements BleConnection {
     if (this.state === 'starting') return;
     if (!this.radio.isUsable()) return this.failConnection('Bluetooth is off or not permitted');
     const device = this.radio.findAvailableDevice(this.request.bleId);
-    if (device) return this.state === 'pending' ? this.linkDevice(device) : undefined;
-    if (this.state === 'linked' || this.request.mode === 'direct') {
+    if (device) {
+      if (this.state === 'pending') this.linkDevice(device);
+    } else if (this.state === 'linked' || this.request.mode === 'direct') {
       this.failConnection(`device ${this.request.bleId} is out of range`);
     }
   }

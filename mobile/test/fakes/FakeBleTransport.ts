@@ -15,7 +15,6 @@ import type { FakePhoneSystem } from './FakePhoneSystem';
 const ADVERTISING_INTERVAL_MS = 1000;
 
 export class FakeBleTransport implements BleTransport, BleRadio {
-  connectDelayMs = 0;
   readonly devices: FakeDevice[] = [];
   readonly connectionAttempts: { atMs: number; bleId: string; mode: ConnectMode }[] = [];
   readonly changes = new Emitter();

@@ -11,8 +11,7 @@ export class FakeDatabase {
   /** When false, opening and every statement throw. */
   isAvailable = true;
   openDelayMs = 0;
-  /** Statements executed, other than `SELECT`. */
-  writeCount = 0;
+  private writeCount = 0;
   private database: Database | null = null;
   /** Shared by SQL text, because Drizzle never finalizes a statement and WASM has no collector. */
   private readonly statements = new Map<string, Statement>();
@@ -98,10 +97,6 @@ export class FakeDatabase {
       executeForRawResultSync: (params) => {
         const rows = executeQuery(params, (statement) => statement.get());
         return { getAllSync: () => rows };
-      },
-      finalizeSync: () => {
-        this.statements.get(sql)?.free();
-        this.statements.delete(sql);
       },
     };
   }

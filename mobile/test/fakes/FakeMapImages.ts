@@ -4,12 +4,12 @@ import mapImageUrls from './mapImageUrls.json';
 export type MapImageMode = 'ok' | 'slow' | 'refused' | 'no_token';
 
 const UNDECODABLE_IMAGE_URL = 'data:image/png;base64,AAAA';
+/** Under Jest it never loads; in a browser, its server must stall. */
+const SLOW_IMAGE_URL = '/slow-map.png';
 
 /** Returns a drawing of an invented town as a PNG data URL, which needs no bundler or network. */
 export class FakeMapImages implements MapImages {
   mode: MapImageMode = 'ok';
-  /** The URL in `slow` mode. Under Jest it never loads; in a browser, its server must stall. */
-  slowImageUrl = '/slow-map.png';
   lastRequest: MapImageRequest | null = null;
   cacheClearCount = 0;
 
@@ -17,7 +17,7 @@ export class FakeMapImages implements MapImages {
     this.lastRequest = request;
     if (this.mode === 'no_token') return null;
     if (this.mode === 'refused') return UNDECODABLE_IMAGE_URL;
-    if (this.mode === 'slow') return this.slowImageUrl;
+    if (this.mode === 'slow') return SLOW_IMAGE_URL;
     return request.isDark ? mapImageUrls.dark : mapImageUrls.light;
   }
 

@@ -41,7 +41,7 @@ export class FakeNotifier implements Notifier {
   }
 
   async removeAllNotifications(): Promise<void> {
-    const ids = [...this.getScheduledIds(), ...this.visible.map(({ id }) => id)];
+    const ids = [...this.scheduledTimers.keys(), ...this.visible.map(({ id }) => id)];
     for (const id of ids) this.clearNotification(id);
   }
 
@@ -50,10 +50,6 @@ export class FakeNotifier implements Notifier {
     this.launchAction = null;
     if (launchAction) listener(launchAction);
     return this.environment.trackSubscription(this.actions.addListener(listener));
-  }
-
-  getScheduledIds(): string[] {
-    return [...this.scheduledTimers.keys()];
   }
 
   /** Opens the app. With no process running, the next one gets the action. */

@@ -52,7 +52,10 @@ export class FakeSmsSender implements SmsSender {
 
   /** Sets the mode for the number `to`, or else for every number. */
   setMode(mode: NativeSmsMode, to?: string): void {
-    if (to !== undefined) return void this.modeByNumber.set(to, mode);
+    if (to !== undefined) {
+      this.modeByNumber.set(to, mode);
+      return;
+    }
     this.defaultMode = mode;
     this.modeByNumber.clear();
   }

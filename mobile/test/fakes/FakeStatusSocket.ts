@@ -5,14 +5,11 @@ import type { FakeEnvironment } from './FakeEnvironment';
 
 /** Silent until a test calls `sendStatus`, because delivery must work without the socket. */
 export class FakeStatusSocket implements StatusSocket {
-  /** The token of the latest connection. */
-  token: string | null = null;
   private readonly changes = new Emitter<SmsStatusChange>();
 
   constructor(private readonly environment: FakeEnvironment) {}
 
-  connect(token: string, listener: (change: SmsStatusChange) => void): Unsubscribe {
-    this.token = token;
+  connect(_token: string, listener: (change: SmsStatusChange) => void): Unsubscribe {
     return this.environment.trackSubscription(this.changes.addListener(listener));
   }
 

@@ -20,6 +20,6 @@ export function parseOptions<Schema extends z.ZodObject>(schema: Schema): z.outp
   return schema.parse(parseArgs({ options: Object.fromEntries(options) }).values);
 }
 
-export function runCommand(command: () => Promise<void>): void {
-  command().catch(reportFailure);
+export function runMain(main: () => Promise<void>): void {
+  main().catch(reportFailure);
 }
