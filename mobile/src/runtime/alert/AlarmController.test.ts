@@ -39,3 +39,14 @@ test('leaves the lock screen when the alert is closed', async () => {
 
   expect(phone.lockScreen.isAlertVisible).toBe(false);
 });
+
+test('sounds the alarm when full-screen alerts are not permitted', async () => {
+  const { phone, advanceTime } = await createTestRuntime({
+    configurePhone: ({ system }) => (system.status.canUseFullScreenAlerts = false),
+  });
+
+  phone.device.sendCrash();
+  await advanceTime(0);
+
+  expect(phone.alarm.isSounding()).toBe(true);
+});

@@ -1,15 +1,8 @@
-import { buildPacket } from '../../../test/builders';
+import { buildPacket, JON_NUMBER, MAYA_NUMBER } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { CRASH_ALERT, findAttempts, getNumbers, getTimes } from '../../../test/smsQueries';
+import { startCrash } from '../../../test/startCrash';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
-
-async function startCrash(options) {
-  const testRuntime = await createTestRuntime(options);
-  const packet = testRuntime.phone.device.sendCrash();
-  const getDispatchTimes = () =>
-    getTimes(findAttempts(testRuntime.phone, CRASH_ALERT, { to: '911' }));
-  return { ...testRuntime, packet, getDispatchTimes, countdown: testRuntime.runtime.countdown };
-}
 
 test('starts the countdown synchronously with the packet', async () => {
   const { getLatestIncident } = await startCrash();
@@ -42,46 +35,56 @@ test("alerts the region's emergency number when there is no profile", async () =
   expect(getNumbers(phone.smsAttempts)).toEqual(['999']);
 });
 
+test('texts a number once when it is both the emergency text number and a contact', async () => {
+  const { advanceTime, listAlerts } = await startCrash({
+    profile: { emergencySmsNumber: JON_NUMBER },
+  });
+
+  await advanceTime(21_000);
+
+  expect(getNumbers(listAlerts())).toEqual([JON_NUMBER, MAYA_NUMBER]);
+});
+
 describe('cancel hold', () => {
   test('cancels after 2 s', async () => {
-    const { countdown, advanceTime, getLatestIncident } = await startCrash();
+    const { runtime, advanceTime, getLatestIncident } = await startCrash();
 
-    countdown.startCancelHold();
+    runtime.countdown.startCancelHold();
     await advanceTime(60_000);
 
     expect(getLatestIncident()).toMatchObject({ state: 'cancelled', deliveries: [] });
   });
 
   test('does not add up separate short holds', async () => {
-    const { countdown, advanceTime, getLatestIncident } = await startCrash();
+    const { runtime, advanceTime, getLatestIncident } = await startCrash();
 
     for (let index = 0; index < 3; index += 1) {
-      countdown.startCancelHold();
+      runtime.countdown.startCancelHold();
       await advanceTime(1999);
-      countdown.releaseCancelHold();
+      runtime.countdown.releaseCancelHold();
     }
 
     expect(getLatestIncident().state).toBe('countdown');
   });
 
   test('may finish after the window ends', async () => {
-    const { phone, countdown, advanceTime } = await startCrash();
+    const { runtime, phone, advanceTime } = await startCrash();
     await advanceTime(19_900);
 
-    countdown.startCancelHold();
+    runtime.countdown.startCancelHold();
     await advanceTime(60_000);
 
     expect(phone.smsAttempts).toEqual([]);
   });
 
   test('dispatches on an early release after the window, even if a new hold follows', async () => {
-    const { countdown, advanceTime, getDispatchTimes } = await startCrash();
+    const { runtime, advanceTime, getDispatchTimes } = await startCrash();
     await advanceTime(19_500);
-    countdown.startCancelHold();
+    runtime.countdown.startCancelHold();
     await advanceTime(1500);
 
-    countdown.releaseCancelHold();
-    countdown.startCancelHold();
+    runtime.countdown.releaseCancelHold();
+    runtime.countdown.startCancelHold();
     await advanceTime(10_000);
 
     expect(getDispatchTimes()).toEqual([21_000]);
@@ -89,19 +92,19 @@ describe('cancel hold', () => {
 });
 
 test('dispatches after a 1 s send hold', async () => {
-  const { countdown, advanceTime, getDispatchTimes } = await startCrash();
+  const { runtime, advanceTime, getDispatchTimes } = await startCrash();
   await advanceTime(5000);
 
-  countdown.startSendHold();
+  runtime.countdown.startSendHold();
   await advanceTime(30_000);
 
   expect(getDispatchTimes()).toEqual([6000]);
 });
 
 test('waits 3 s at most for a fix after an early dispatch', async () => {
-  const { countdown, advanceTime, getDispatchTimes } = await startCrash({ position: null });
+  const { runtime, advanceTime, getDispatchTimes } = await startCrash({ position: null });
 
-  countdown.dispatchAlert();
+  runtime.countdown.dispatchAlert();
   await advanceTime(30_000);
 
   expect(getDispatchTimes()).toEqual([3000]);
@@ -145,8 +148,8 @@ describe('overlapping events', () => {
   });
 
   test('a crash with a new uptime after a cancel starts a new incident', async () => {
-    const { phone, countdown, advanceTime, getIncidents } = await startCrash();
-    countdown.cancelAlert();
+    const { runtime, phone, advanceTime, getIncidents } = await startCrash();
+    runtime.countdown.cancelAlert();
     await advanceTime(1000);
 
     phone.device.sendCrash();
@@ -165,9 +168,9 @@ describe('overlapping events', () => {
   });
 
   test('a hold that outlasts the window does not cancel a crash that follows the window', async () => {
-    const { phone, countdown, advanceTime, getIncidents } = await startCrash();
+    const { runtime, phone, advanceTime, getIncidents } = await startCrash();
     await advanceTime(19_500);
-    countdown.startCancelHold();
+    runtime.countdown.startCancelHold();
     await advanceTime(1000);
 
     phone.device.sendCrash();
@@ -177,8 +180,8 @@ describe('overlapping events', () => {
   });
 
   test('a repeated packet is ignored after a reconnect', async () => {
-    const { phone, packet, countdown, advanceTime, getIncidents } = await startCrash();
-    countdown.cancelAlert();
+    const { runtime, phone, packet, advanceTime, getIncidents } = await startCrash();
+    runtime.countdown.cancelAlert();
     phone.device.setAvailable(false);
     phone.device.setAvailable(true);
     await advanceTime(1000);
@@ -190,8 +193,8 @@ describe('overlapping events', () => {
   });
 
   test('a repeated packet is ignored after its incident was deleted', async () => {
-    const { runtime, phone, packet, countdown, getIncidents } = await startCrash();
-    countdown.cancelAlert();
+    const { runtime, phone, packet, getIncidents } = await startCrash();
+    runtime.countdown.cancelAlert();
     await runtime.history.deleteAllIncidents();
 
     phone.device.sendPacket(packet);
@@ -200,8 +203,8 @@ describe('overlapping events', () => {
   });
 
   test('a repeated packet is ignored after the wall clock jumps past the duplicate window', async () => {
-    const { phone, clock, packet, countdown, advanceTime } = await startCrash();
-    countdown.cancelAlert();
+    const { runtime, phone, clock, packet, advanceTime } = await startCrash();
+    runtime.countdown.cancelAlert();
     clock.changeWallTime(2 * DAY_MS);
 
     phone.device.sendPacket(packet);

@@ -59,3 +59,27 @@ test('does not start during a real countdown', async () => {
 
   expect(getIncidents()).toMatchObject([{ type: 'crash' }]);
 });
+
+test('ends when the SOS button is pressed', async () => {
+  const { runtime, phone, getIncidents } = await createTestRuntime();
+  runtime.testAlert.startTest();
+
+  phone.device.sendSos();
+
+  expect(getIncidents()).toMatchObject([
+    { type: 'test', state: 'cancelled', isDismissed: true },
+    { type: 'sos' },
+  ]);
+});
+
+test('labels its alarm as a test', async () => {
+  const { runtime, phone, advanceTime } = await createTestRuntime();
+
+  runtime.testAlert.startTest();
+  await advanceTime(0);
+
+  expect(phone.alarm.content).toMatchObject({
+    title: expect.stringMatching(/test/i),
+    spokenPrompt: expect.stringMatching(/test/i),
+  });
+});

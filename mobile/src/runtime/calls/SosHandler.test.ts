@@ -41,6 +41,18 @@ test.each([
   expect(getNumbers(phone.dialer.calls)).toEqual([expectedNumber]);
 });
 
+test('follows the alert with the location link alone', async () => {
+  const { phone, advanceTime } = await createTestRuntime();
+
+  phone.device.sendSos();
+  await advanceTime(30_000);
+
+  expect(phone.getSentTexts(MAYA_NUMBER)).toEqual([
+    expect.stringMatching(SOS_ALERT),
+    expect.stringContaining('/l#'),
+  ]);
+});
+
 test('calls at once and texts at 3 s with location off', async () => {
   const { phone, advanceTime } = await createTestRuntime({
     configurePhone: ({ location }) => location.disableLocation(),
@@ -80,6 +92,18 @@ test('starts a new incident for a press after 30 s', async () => {
   const { phone, advanceTime, getIncidents } = await createTestRuntime();
   phone.device.sendSos();
   await advanceTime(30_000);
+
+  phone.device.sendSos();
+
+  expect(getIncidents()).toHaveLength(2);
+});
+
+test('starts a new incident for a press that follows a retraction', async () => {
+  const { runtime, phone, advanceTime, getIncidents, getLatestIncident } =
+    await createTestRuntime();
+  phone.device.sendSos();
+  await advanceTime(5000);
+  runtime.alerts.retractAlert(getLatestIncident().id);
 
   phone.device.sendSos();
 

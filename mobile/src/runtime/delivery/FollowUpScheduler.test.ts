@@ -1,5 +1,4 @@
 import { JON_NUMBER, MAYA_NUMBER, SAMPLE_POSITION } from '../../../test/builders';
-import { createTestRuntime } from '../../../test/createTestRuntime';
 import {
   CRASH_ALERT,
   findAttempts,
@@ -7,17 +6,12 @@ import {
   getNumbers,
   getTimes,
 } from '../../../test/smsQueries';
+import { startCrash } from '../../../test/startCrash';
 import { MINUTE_MS } from '../../domain/time';
 
 const LOCATION_UPDATE = /^Location update/;
 const FOLLOW_UP = /^(?!Automatic crash alert)/;
 const MULTIPART_DRIVER = { contacts: FIVE_CONTACTS, profile: { driverName: 'דנה רייס' } };
-
-async function startCrash(options) {
-  const testRuntime = await createTestRuntime(options);
-  testRuntime.phone.device.sendCrash();
-  return testRuntime;
-}
 
 test('sends a contact the alert, the instructions and the link, in that order', async () => {
   const { phone, advanceTime } = await startCrash();
@@ -130,6 +124,20 @@ describe('location updates', () => {
       MAYA_NUMBER,
       JON_NUMBER,
     ]);
+  });
+
+  test('skip a recipient whose late alert already had the fix', async () => {
+    const { phone, advanceTime } = await startCrash({ position: null });
+    phone.smsSender.setMode('error', '911');
+    await advanceTime(25_000);
+    phone.location.setPosition(SAMPLE_POSITION);
+    await advanceTime(10_000);
+
+    phone.smsSender.setMode('ok');
+    await advanceTime(MINUTE_MS);
+
+    expect(phone.getSentTexts('911')).toEqual([expect.stringContaining('37.42210')]);
+    expect(getNumbers(findAttempts(phone, LOCATION_UPDATE))).toEqual([MAYA_NUMBER, JON_NUMBER]);
   });
 
   test('are not sent for a fix that arrives after 30 minutes', async () => {

@@ -1,14 +1,8 @@
-import { createTestRuntime } from '../../../test/createTestRuntime';
 import { CRASH_ALERT, getNotificationTitles, getNumbers } from '../../../test/smsQueries';
-
-async function startIosCrash() {
-  const testRuntime = await createTestRuntime({ platform: 'ios' });
-  testRuntime.phone.device.sendCrash();
-  return testRuntime;
-}
+import { startCrash } from '../../../test/startCrash';
 
 test('opens the composer once for the emergency number, and does not count it as sent', async () => {
-  const { phone, advanceTime, getLatestIncident } = await startIosCrash();
+  const { phone, advanceTime, getLatestIncident } = await startCrash({ platform: 'ios' });
 
   await advanceTime(120_000);
 
@@ -22,7 +16,7 @@ test('opens the composer once for the emergency number, and does not count it as
 });
 
 test('opens no composer when the operator has a route for the emergency number', async () => {
-  const { phone, advanceTime } = await startIosCrash();
+  const { phone, advanceTime } = await startCrash({ platform: 'ios' });
   phone.gateway.capabilities.shortNumbers = ['911'];
 
   await advanceTime(60_000);
@@ -31,7 +25,7 @@ test('opens no composer when the operator has a route for the emergency number',
 });
 
 test('opens a single composer when no recipient has a route', async () => {
-  const { phone, advanceTime } = await startIosCrash();
+  const { phone, advanceTime } = await startCrash({ platform: 'ios' });
   phone.connectivity.setOnline(false);
 
   await advanceTime(120_000);
@@ -40,7 +34,7 @@ test('opens a single composer when no recipient has a route', async () => {
 });
 
 test('posts a notification that opens the composer from the background', async () => {
-  const { phone, advanceTime } = await startIosCrash();
+  const { phone, advanceTime } = await startCrash({ platform: 'ios' });
   phone.system.setForeground(false);
   await advanceTime(25_000);
 
@@ -53,7 +47,7 @@ test('posts a notification that opens the composer from the background', async (
 });
 
 test('does not cover an emergency call with the composer', async () => {
-  const { runtime, phone, advanceTime } = await startIosCrash();
+  const { runtime, phone, advanceTime } = await startCrash({ platform: 'ios' });
   await advanceTime(5000);
 
   runtime.calls.callEmergency();
@@ -61,4 +55,13 @@ test('does not cover an emergency call with the composer', async () => {
 
   expect(phone.composer.history).toEqual([]);
   expect(getNotificationTitles(phone)).toContain('Tap to text 911');
+});
+
+test('opens the composer for the emergency number on Android without the SMS permission', async () => {
+  const { phone, advanceTime } = await startCrash();
+  phone.system.setPermission('sms', 'denied');
+
+  await advanceTime(21_000);
+
+  expect(getNumbers(phone.composer.history)).toEqual(['911']);
 });

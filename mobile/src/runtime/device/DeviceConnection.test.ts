@@ -77,6 +77,16 @@ test('makes no attempt while Bluetooth is off, and connects when it returns', as
   expect(getDevice().state).toBe('connected');
 });
 
+test('keeps the connection to a device that has never sent a heartbeat', async () => {
+  const { advanceTime, listAttempts } = await connectDevice({
+    configurePhone: ({ device }) => (device.sendsHeartbeats = false),
+  });
+
+  await advanceTime(60_000);
+
+  expect(listAttempts()).toEqual([]);
+});
+
 describe('when heartbeats stop', () => {
   async function stopHeartbeats() {
     const testRuntime = await connectDevice();

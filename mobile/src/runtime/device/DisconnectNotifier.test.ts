@@ -10,7 +10,7 @@ test('posts nothing while the device is connected', async () => {
   expect(phone.notifier.history).toEqual([]);
 });
 
-test('posts a silent notice after 5 minutes and an audible one after 7 days, once each', async () => {
+test('posts a silent notification after 5 minutes and an audible one after 7 days, once each', async () => {
   const { phone, advanceTime, restartProcess } = await createTestRuntime();
 
   phone.device.setAvailable(false);
@@ -24,7 +24,7 @@ test('posts a silent notice after 5 minutes and an audible one after 7 days, onc
   ]);
 });
 
-test('clears the notice on reconnect', async () => {
+test('clears the notification on reconnect', async () => {
   const { phone, advanceTime } = await createTestRuntime();
   phone.device.setAvailable(false);
   await advanceTime(HOUR_MS);
@@ -35,7 +35,7 @@ test('clears the notice on reconnect', async () => {
   expect(phone.notifier.visible).toEqual([]);
 });
 
-test('posts the notice when the app is swiped away while connected', async () => {
+test('posts the notification when the app is swiped away while connected', async () => {
   const { phone, advanceTime } = await createTestRuntime({ platform: 'ios' });
 
   phone.killProcess();

@@ -61,7 +61,7 @@ test('does not take an old fix for fresh after the clock was set back', async ()
   expect(getLatestIncident().locationQuality).toBe('none');
 });
 
-test('keeps the site of the alert when the phone moves on afterwards', async () => {
+test("keeps the incident's position when the phone moves after the alert", async () => {
   const { phone, advanceTime, getLatestIncident } = await createTestRuntime();
   phone.device.sendCrash();
   await advanceTime(30_000);
@@ -135,3 +135,16 @@ test('does not take a cached fix for fresh because each request returns it', asy
 
   expect(getLatestIncident().locationQuality).toBe('none');
 });
+
+test.each(['error', 'no_result'])(
+  'texts on time, with no address, in geocoder mode %s',
+  async (mode) => {
+    const { phone, advanceTime } = await createTestRuntime();
+    phone.location.geocoderMode = mode;
+
+    phone.device.sendCrash();
+    await advanceTime(20_000);
+
+    expect(phone.getSentTexts('911')[0]).toContain('(+/-8 m). Time');
+  },
+);

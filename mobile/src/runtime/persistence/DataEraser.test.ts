@@ -74,6 +74,16 @@ test('ends a running countdown, its alarm and its notifications', async () => {
   ]);
 });
 
+test('removes the notifications that are shown', async () => {
+  const { runtime, phone, advanceTime } = await recordCrash();
+  phone.ble.setState('off');
+
+  await runtime.deleteAllData();
+  await advanceTime(0);
+
+  expect(phone.notifier.visible).toEqual([]);
+});
+
 describe('with the server unreachable', () => {
   async function deleteWhileUnreachable() {
     const testRuntime = await recordCrash();
