@@ -1,6 +1,7 @@
 import { buildContactDraft, SAMPLE_CONTACTS } from '../../mobile/test/builders';
 import { INSURER } from '../support/alertActions';
 import { captureState, test } from '../support/captureState';
+import { CHECK_DURATION_MS } from '../support/setupActions';
 
 const FULL_LIST = [
   buildContactDraft({
@@ -73,6 +74,28 @@ test(
     driver: { contacts: FULL_LIST },
     arrange: openContacts,
     expectedText: 'Your list is full',
+  }),
+);
+
+test(
+  'country not served on iphone',
+  captureState({
+    platform: 'ios',
+    driver: {
+      contacts: [
+        ...SAMPLE_CONTACTS,
+        buildContactDraft({ name: 'Inés Ruiz', phoneE164: '+34612345678' }),
+      ],
+    },
+    arrange: async (app) => {
+      await app.evaluate(({ phone, runtime }) => {
+        phone.gateway.capabilities = { ...phone.gateway.capabilities, allowedCountries: ['US'] };
+        runtime.readiness.runChecks();
+      });
+      await app.advanceTime(CHECK_DURATION_MS);
+      await openContacts(app);
+    },
+    expectedText: 'We can’t text Inés Ruiz for you',
   }),
 );
 

@@ -7,6 +7,10 @@ export const contacts = {
   callOnSos: 'Call on SOS',
   sosFallback: 'Nobody is marked “Call on SOS”, so an SOS press calls {{name}}.',
   full: 'Your list is full. Delete someone to add another person.',
+  manualText: {
+    title: 'We can’t text {{names}} for you',
+    body: 'Our text service doesn’t reach their country. You’d have to send the alert yourself.',
+  },
   empty: {
     title: 'Who should we tell?',
     body: 'Add at least one contact so SOS presses reach someone.',

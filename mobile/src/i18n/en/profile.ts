@@ -13,6 +13,7 @@ export const profile = {
   medicalNoteHint: 'Shown on your screen during an emergency call.',
   shareNote: 'Text this note to {{number}}',
   shareNoteHint: 'After a crash. Never to your contacts.',
+  shareNoteUnavailable: 'This iPhone can’t text {{number}} by itself, so the note won’t be sent.',
   preview: {
     title: 'The text we’ll send',
     caption_one: 'Example location · fits one text',

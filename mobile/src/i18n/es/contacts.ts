@@ -10,6 +10,10 @@ export const contacts: Translation<typeof english> = {
   callOnSos: 'Llamada SOS',
   sosFallback: 'Nadie tiene activada la “Llamada SOS”, así que al pulsar SOS se llama a {{name}}.',
   full: 'Tu lista está llena. Elimina a alguien para añadir a otra persona.',
+  manualText: {
+    title: 'No podemos escribir a {{names}} por ti',
+    body: 'Nuestro servicio de mensajes no llega a su país. Tendrías que enviar la alerta tú.',
+  },
   empty: {
     title: '¿A quién avisamos?',
     body: 'Añade al menos un contacto para que alguien se entere cuando pulses SOS.',

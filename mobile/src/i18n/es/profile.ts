@@ -16,6 +16,8 @@ export const profile: Translation<typeof english> = {
   medicalNoteHint: 'Aparece en tu pantalla al llamar a emergencias.',
   shareNote: 'Enviar esta nota al {{number}}',
   shareNoteHint: 'Tras un choque. Nunca a tus contactos.',
+  shareNoteUnavailable:
+    'Este iPhone no puede escribir al {{number}} por sí solo, así que la nota no se enviará.',
   preview: {
     title: 'El mensaje que enviaremos',
     caption_one: 'Ubicación de ejemplo · cabe en un mensaje',

@@ -5,8 +5,8 @@ import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
-import { canGatewayReach } from '../../domain/route';
 import { useAppState } from '../../hooks/useAppState';
+import { useManualTextPredicate } from '../../hooks/useManualTextPredicate';
 import { selectEmergencyNumbers } from '../../runtime/selectors';
 import type { Tone } from '../../theme/palettes';
 
@@ -16,7 +16,7 @@ type Topic = 'emergencyText' | 'offlineText' | 'call' | 'drivingFocus' | 'mute' 
 export function IphoneGuidance(): ReactElement {
   const { t } = useTranslation();
   const { smsNumber, callNumber } = useAppState(selectEmergencyNumbers);
-  const capabilities = useAppState((state) => state.gatewayCapabilities);
+  const needsManualText = useManualTextPredicate();
 
   const renderTopic = (topic: Topic, icon: IconName, tone?: Tone): ReactElement => (
     <Row
@@ -31,8 +31,7 @@ export function IphoneGuidance(): ReactElement {
     <>
       <SectionLabel>{t('connection.iphone.limitsTitle')}</SectionLabel>
       <RowGroup>
-        {!canGatewayReach(smsNumber, capabilities) &&
-          renderTopic('emergencyText', 'message-square', 'warning')}
+        {needsManualText(smsNumber) && renderTopic('emergencyText', 'message-square', 'warning')}
         {renderTopic('offlineText', 'wifi-off', 'warning')}
         {renderTopic('call', 'phone', 'warning')}
       </RowGroup>

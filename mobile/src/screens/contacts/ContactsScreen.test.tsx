@@ -79,3 +79,16 @@ it('offers no introduction for the insurer', async () => {
 
   expect(screen.queryByText(/^Let .* know$/)).toBeNull();
 });
+
+it('names a contact whose country an iPhone cannot text by itself', async () => {
+  const contacts = [buildContactDraft({ name: 'Inés Ruiz', phoneE164: '+34612345678' })];
+
+  const app = await renderTab('Contacts', {
+    platform: 'ios',
+    contacts,
+    configurePhone: ({ gateway }) => (gateway.capabilities.allowedCountries = ['US']),
+  });
+  await app.advanceTime(1000);
+
+  expect(screen.getByText('We can’t text Inés Ruiz for you')).toBeOnTheScreen();
+});

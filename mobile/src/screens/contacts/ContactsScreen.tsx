@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
@@ -19,6 +20,8 @@ import {
   type ContactRole,
 } from '../../domain/contact';
 import { useAppState } from '../../hooks/useAppState';
+import { useManualTextPredicate } from '../../hooks/useManualTextPredicate';
+import { formatList } from '../../i18n/formatters';
 import type { RootNavigation } from '../../navigation/types';
 import { canAddContact } from './contactRoles';
 import { ContactRow } from './ContactRow';
@@ -29,6 +32,10 @@ export function ContactsScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const contacts = useAppState((state) => state.contacts);
   const designatedContacts = getDesignatedContacts(contacts);
+  const needsManualText = useManualTextPredicate();
+  const manualContactNames = designatedContacts
+    .filter(({ phoneE164 }) => needsManualText(phoneE164))
+    .map(({ name }) => name);
   const insurer = findInsurer(contacts);
   const sosContact = selectSosContact(contacts);
   const isEmpty = designatedContacts.length === 0;
@@ -80,6 +87,13 @@ export function ContactsScreen(): ReactElement {
             ))}
           </RowGroup>
           {isFull && <Footnote>{t('contacts.full')}</Footnote>}
+          {manualContactNames.length > 0 && (
+            <Banner
+              tone="warning"
+              title={t('contacts.manualText.title', { names: formatList(t, manualContactNames) })}
+              message={t('contacts.manualText.body')}
+            />
+          )}
         </>
       )}
 

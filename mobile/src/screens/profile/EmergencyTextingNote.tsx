@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { useRuntime } from '../../context/RuntimeContext';
 import type { EmergencyNumbers } from '../../domain/emergencyNumbers';
 import { formatPhoneNumber } from '../../domain/phoneNumber';
-import { canGatewayReach } from '../../domain/route';
-import { useAppState } from '../../hooks/useAppState';
+import { useManualTextPredicate } from '../../hooks/useManualTextPredicate';
 import { useDraftEmergencyNumbers } from './useDraftEmergencyNumbers';
 import type { ProfileForm } from './useProfileForms';
 
@@ -21,16 +19,12 @@ function describeRegion(t: TFunction, { region, textStatus }: EmergencyNumbers):
 
 export function EmergencyTextingNote({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();
-  const { platform } = useRuntime();
-  const capabilities = useAppState((state) => state.gatewayCapabilities);
+  const needsManualText = useManualTextPredicate();
   const numbers = useDraftEmergencyNumbers(form);
   const { smsNumber, textStatus } = numbers;
-  const needsManualSend =
-    platform === 'ios' && textStatus !== 'unavailable' && !canGatewayReach(smsNumber, capabilities);
-
   const sentences = [
     describeRegion(t, numbers),
-    needsManualSend && t('profile.texting.manualSend'),
+    textStatus !== 'unavailable' && needsManualText(smsNumber) && t('profile.texting.manualSend'),
     t('profile.texting.advice'),
   ];
   return (

@@ -7,12 +7,15 @@ import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { formatPhoneNumber } from '../../domain/phoneNumber';
 import { useAppState } from '../../hooks/useAppState';
+import { useManualTextPredicate } from '../../hooks/useManualTextPredicate';
 import { selectEmergencyNumbers } from '../../runtime/selectors';
 import type { ProfileForm } from './useProfileForms';
 
 export function MedicalNoteFields({ form }: { form: ProfileForm }): ReactElement {
   const { t } = useTranslation();
   const { smsNumber } = useAppState(selectEmergencyNumbers);
+  const needsManualText = useManualTextPredicate();
+  const number = formatPhoneNumber(smsNumber);
   const { field: sharing } = useController({ control: form.control, name: 'sharesMedicalNote' });
   return (
     <>
@@ -31,8 +34,12 @@ export function MedicalNoteFields({ form }: { form: ProfileForm }): ReactElement
       />
       <RowGroup>
         <SwitchRow
-          title={t('profile.shareNote', { number: formatPhoneNumber(smsNumber) })}
-          subtitle={t('profile.shareNoteHint')}
+          title={t('profile.shareNote', { number })}
+          subtitle={
+            needsManualText(smsNumber)
+              ? t('profile.shareNoteUnavailable', { number })
+              : t('profile.shareNoteHint')
+          }
           value={sharing.value}
           onValueChange={sharing.onChange}
         />

@@ -103,3 +103,9 @@ it('keeps unsaved text through a crash alert', async () => {
 
   expect(screen.getByLabelText('Plate')).toHaveDisplayValue('8XYZ456');
 });
+
+it('says that an iPhone will not text the medical note', async () => {
+  await renderRoute('Profile', { platform: 'ios' });
+
+  expect(screen.getByText(/so the note won’t be sent/)).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { formatPhoneNumber } from '../../domain/phoneNumber';
 import { useAppState } from '../../hooks/useAppState';
+import { useManualTextPredicate } from '../../hooks/useManualTextPredicate';
 import type { RootScreenProps } from '../../navigation/types';
 import { selectEmergencyNumbers, selectProfile } from '../../runtime/selectors';
 import { MessagePreview } from '../profile/MessagePreview';
@@ -24,7 +25,12 @@ export function MessagePreviewScreen({
 }: RootScreenProps<'MessagePreview'>): ReactElement {
   const { t } = useTranslation();
   const { driverName, vehicleDesc, plate } = useAppState(selectProfile);
-  const number = formatPhoneNumber(useAppState(selectEmergencyNumbers).smsNumber);
+  const { smsNumber } = useAppState(selectEmergencyNumbers);
+  const needsManualText = useManualTextPredicate();
+  const number = formatPhoneNumber(smsNumber);
+  const followUps = FOLLOW_UPS.filter(
+    ({ key }) => key !== 'details' || !needsManualText(smsNumber),
+  );
 
   return (
     <Screen
@@ -41,7 +47,7 @@ export function MessagePreviewScreen({
       <MessagePreview changes={{ driverName, vehicleDesc, plate }} />
       <SectionLabel>{t('settings.preview.followUpSection')}</SectionLabel>
       <RowGroup>
-        {FOLLOW_UPS.map(({ key, icon }) => (
+        {followUps.map(({ key, icon }) => (
           <Row
             key={key}
             icon={icon}
