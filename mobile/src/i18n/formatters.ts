@@ -8,13 +8,19 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '../domain
 const JUST_NOW_MAX_AGE_MS = 10 * SECOND_MS;
 const FIRST_NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’-]{2,}(?=\s)/u;
 
+type OptionalText = string | null | undefined | false;
+
 /** Joins the non-empty parts with a middle dot. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function joinLines(...lines: (string | null | undefined | false)[]): string {
+export function joinLines(...lines: OptionalText[]): string {
   return lines.filter(Boolean).join('\n');
+}
+
+export function joinSentences(...sentences: OptionalText[]): string {
+  return sentences.filter(Boolean).join(' ');
 }
 
 /** Formats `911, Maya and Jon`. Hermes has no `Intl.ListFormat`. */

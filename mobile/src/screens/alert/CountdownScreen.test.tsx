@@ -19,7 +19,7 @@ test('counts down to the end of the cancel window', async () => {
   await app.advanceTime(7000);
 
   expect(screen.getByRole('timer', { name: 'Sending in 8 seconds' })).toBeOnTheScreen();
-  expect(screen.getByText('0:07 since the crash · sent by 0:30')).toBeOnTheScreen();
+  expect(screen.getByText('0:07 since the crash · due by 0:30')).toBeOnTheScreen();
 });
 
 test('resumes with the original deadline after a restart', async () => {

@@ -42,6 +42,12 @@ describe('sent alert', () => {
     expect(getHeading('Nobody was alerted')).toBeOnTheScreen();
   });
 
+  test('names only the contacts in its title where the emergency number takes no texts', async () => {
+    await renderCrash(25_000, { platform: 'android', region: 'AU' });
+
+    expect(getHeading('Sent to your contacts')).toBeOnTheScreen();
+  });
+
   test('says so where the emergency number takes no texts', async () => {
     await renderCrash(25_000, { platform: 'android', region: 'AU' });
 

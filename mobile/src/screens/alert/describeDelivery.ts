@@ -17,7 +17,7 @@ import {
   type OutgoingMessage,
 } from '../../domain/outgoingMessage';
 import { formatClockTime } from '../../domain/time';
-import { formatRecipientNames } from '../../i18n/formatters';
+import { formatRecipientNames, joinSentences } from '../../i18n/formatters';
 
 const HEADER_STYLES: Record<DeliveryProgress, Pick<StatusHeaderProps, 'icon' | 'tone'>> = {
   sending: { icon: 'send', tone: 'brand' },
@@ -28,6 +28,10 @@ const HEADER_STYLES: Record<DeliveryProgress, Pick<StatusHeaderProps, 'icon' | '
   sent: { icon: 'check', tone: 'success' },
   stopped: { icon: 'slash', tone: 'neutral' },
 };
+
+function isEmergencyText({ recipient }: OutgoingMessage): boolean {
+  return recipient.role === 'emergency';
+}
 
 function formatNames(t: TFunction, messages: OutgoingMessage[]): string {
   return formatRecipientNames(
@@ -45,7 +49,12 @@ function explainProgress(t: TFunction, incident: IncidentRecord, number: string)
       return t(`alert.explanation.${subject}Sending`, { number });
     case 'sent': {
       const time = formatClockTime(Math.max(...messages.map(({ sentAt }) => sentAt ?? 0)));
-      return t(`alert.explanation.${subject}Sent`, { time, number });
+      return joinSentences(
+        t(`alert.explanation.${subject}Sent`, { time, number }),
+        subject === 'retraction' &&
+          messages.some(isEmergencyText) &&
+          t('alert.explanation.emergencyCallback', { number }),
+      );
     }
     case 'retrying':
     case 'partial':
@@ -59,11 +68,11 @@ function explainProgress(t: TFunction, incident: IncidentRecord, number: string)
         t,
         messages.filter(({ needsManualSend }) => needsManualSend),
       );
-      const explanation = t(`alert.explanation.${progress}`, { names });
       const sentNames = formatNames(t, messages.filter(isSent));
-      return sentNames
-        ? `${t('alert.explanation.sentTo', { names: sentNames })} ${explanation}`
-        : explanation;
+      return joinSentences(
+        sentNames && t('alert.explanation.sentTo', { names: sentNames }),
+        t(`alert.explanation.${progress}`, { names }),
+      );
     }
     case 'stopped':
       return t('alert.explanation.stopped', { number });
@@ -78,12 +87,13 @@ export function describeDelivery(
 ): StatusHeaderProps {
   const messages = getCurrentMessages(incident);
   const progress = getDeliveryProgress(messages);
+  const message = explainProgress(t, incident, callNumber);
   // The network accepts a text to an emergency number that takes none.
-  const hasReachedNobody =
-    textStatus === 'unavailable' &&
-    messages.every(({ recipient }) => recipient.role === 'emergency');
-  if (progress === 'sent' && hasReachedNobody && incident.retractedAt === null) {
-    return { icon: 'phone-call', tone: 'critical', title: t('alert.title.reachedNobody') };
+  const isEmergencyTextIgnored = textStatus === 'unavailable' && messages.some(isEmergencyText);
+  if (progress === 'sent' && isEmergencyTextIgnored && incident.retractedAt === null) {
+    return messages.every(isEmergencyText)
+      ? { icon: 'phone-call', tone: 'critical', title: t('alert.title.reachedNobody') }
+      : { icon: 'users', tone: 'warning', title: t('alert.title.sentToContacts'), message };
   }
 
   const titles = messages.some(isRetraction) ? 'alert.retractionTitle' : 'alert.title';
@@ -92,6 +102,6 @@ export function describeDelivery(
   return {
     ...HEADER_STYLES[progress],
     title: t(`${titles}.${isUnconfirmed ? 'unconfirmed' : progress}`, counts),
-    message: explainProgress(t, incident, callNumber),
+    message,
   };
 }

@@ -101,6 +101,37 @@ it('tells everyone that the driver is OK', async () => {
   expect(app.phone.getSentTexts(MAYA_NUMBER).at(-1)).toContain('says they are OK');
 });
 
+describe('retraction on an iPhone', () => {
+  it('says first that the driver has to text the emergency number', async () => {
+    const app = await openCrash({ platform: 'ios' });
+
+    await app.pressButton('Tell everyone I’m OK');
+
+    expect(screen.getByText(/^We’ll text Maya and Jon .* to 911 yourself\.$/)).toBeOnTheScreen();
+  });
+
+  it('offers the composer for the emergency number', async () => {
+    const app = await openCrash({ platform: 'ios' });
+
+    await app.pressButton('Tell everyone I’m OK');
+    await app.pressButton('Yes, I’m OK');
+    await app.advanceTime(5000);
+
+    expect(screen.getByRole('button', { name: 'Text 911' })).toBeOnTheScreen();
+  });
+});
+
+it('claims no accuracy for a position from before the crash', async () => {
+  const app = await renderTab('Incidents');
+  await app.runAction(() => app.phone.location.loseSignal(), 45_000);
+  await app.recordCrash();
+
+  await app.pressButton(/14:32/);
+
+  expect(screen.getByText('Approximate location')).toBeOnTheScreen();
+  expect(screen.queryByText(/Within 8 m/)).toBeNull();
+});
+
 it('shares a text report', async () => {
   const app = await openCrash();
 

@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { StatusBadge } from '../../components/StatusBadge';
 import type { IncidentRecord } from '../../domain/incident';
 import { summarizeIncident } from '../../domain/incidentQueries';
-import { formatAccuracy, formatCoordinates, joinDetails } from '../../i18n/formatters';
+import { formatAccuracy, formatCoordinates, joinDetails, joinLines } from '../../i18n/formatters';
 import { SPACING } from '../../theme/metrics';
 import { describeHeading, describeLocation, getIncidentPosition } from './describeLocation';
 import { describeOutcome } from './describeOutcome';
@@ -35,9 +35,9 @@ export function IncidentLocationCard({ incident }: { incident: IncidentRecord })
   }
 
   const { accuracyM } = position;
-  const coordinates = formatCoordinates(position);
+  const isApproximate = incident.locationQuality === 'approx';
   const details = joinDetails(
-    accuracyM !== null && formatAccuracy(t, accuracyM),
+    accuracyM !== null && !isApproximate && formatAccuracy(t, accuracyM),
     describeHeading(t, incident),
   );
   return (
@@ -51,13 +51,13 @@ export function IncidentLocationCard({ incident }: { incident: IncidentRecord })
                 ? t('incidents.location.noAddress')
                 : describeLocation(t, incident)
             }
-            subtitle={details === '' ? coordinates : `${coordinates}\n${details}`}
+            subtitle={joinLines(formatCoordinates(position), details)}
             trailing={outcomeBadge}
             minTextWidth="auto"
           />
         </View>
       </Card>
-      {incident.locationQuality === 'approx' && (
+      {isApproximate && (
         <Banner
           tone="warning"
           icon="crosshair"

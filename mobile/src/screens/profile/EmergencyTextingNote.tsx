@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import type { EmergencyNumbers } from '../../domain/emergencyNumbers';
 import { formatPhoneNumber } from '../../domain/phoneNumber';
 import { useManualTextPredicate } from '../../hooks/useManualTextPredicate';
+import { joinSentences } from '../../i18n/formatters';
 import { useDraftEmergencyNumbers } from './useDraftEmergencyNumbers';
 import type { ProfileForm } from './useProfileForms';
 
@@ -31,7 +32,7 @@ export function EmergencyTextingNote({ form }: { form: ProfileForm }): ReactElem
     <Banner
       tone="warning"
       title={t(`alert.emergencyText.${textStatus}`, { number: formatPhoneNumber(smsNumber) })}
-      message={sentences.filter(Boolean).join(' ')}
+      message={joinSentences(...sentences)}
     />
   );
 }

@@ -96,6 +96,14 @@ test('retracts the SOS after one confirmation', async () => {
   expect(screen.getByRole('heading', { name: '“I’m OK” sent' })).toBeOnTheScreen();
 });
 
+test('mentions no call from the emergency number, which an SOS never texts', async () => {
+  const app = await renderSos(5000);
+
+  await app.runAction(() => app.runtime.alerts.retractAlert(app.getLatestIncident().id), 5000);
+
+  expect(screen.getByText('Sent at 14:32.')).toBeOnTheScreen();
+});
+
 test('returns to the app on Done', async () => {
   const app = await renderSos(5000);
 
