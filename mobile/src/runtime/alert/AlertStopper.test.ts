@@ -80,6 +80,18 @@ test('sends neither alert nor retraction to a recipient whose every attempt had 
   expect(phone.getSentTexts('911')).toEqual([]);
 });
 
+test('stops the retries on a retraction when nobody was alerted', async () => {
+  const { phone, alerts, id, advanceTime } = await dispatchCrash({
+    configurePhone: (phone) => phone.setAirplaneMode(true),
+  });
+
+  alerts.retractAlert(id);
+  phone.setAirplaneMode(false);
+  await advanceTime(60_000);
+
+  expect(phone.smsAttempts.filter(({ accepted }) => accepted)).toEqual([]);
+});
+
 test('retracts to a recipient whose alert had no result', async () => {
   const { phone, alerts, id, advanceTime } = await dispatchCrash({
     configurePhone: ({ smsSender }) => smsSender.setMode('no_result', '911'),

@@ -45,6 +45,14 @@ test('texts a number once when it is both the emergency text number and a contac
   expect(getNumbers(listAlerts())).toEqual([JON_NUMBER, MAYA_NUMBER]);
 });
 
+test('cannot be dismissed', async () => {
+  const { runtime, getLatestIncident } = await startCrash();
+
+  runtime.alerts.dismissIncident(getLatestIncident().id);
+
+  expect(getLatestIncident().isDismissed).toBe(false);
+});
+
 describe('cancel hold', () => {
   test('cancels after 2 s', async () => {
     const { runtime, advanceTime, getLatestIncident } = await startCrash();
@@ -145,6 +153,14 @@ describe('overlapping events', () => {
     await advanceTime(60_000);
 
     expect(getDispatchTimes()).toEqual([20_000]);
+  });
+
+  test("a second crash raises the incident's severity", async () => {
+    const { phone, getIncidents } = await startCrash();
+
+    phone.device.sendPacket(buildPacket({ severity: 255, uptimeMs: 600_500 }));
+
+    expect(getIncidents()).toMatchObject([{ severity: 255 }]);
   });
 
   test('a crash with a new uptime after a cancel starts a new incident', async () => {

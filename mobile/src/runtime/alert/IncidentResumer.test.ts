@@ -40,7 +40,28 @@ test('sends at once when the window ended during a short gap', async () => {
   expect(getTimes(listSentAlerts(phone))).toEqual([65_000, 65_000, 65_000]);
 });
 
-test('repeats the countdown after a gap of over 5 minutes, then says how late the text is', async () => {
+test('repeats the countdown after a gap of 6 minutes', async () => {
+  const { phone, advanceTime, restartProcess, getLatestIncident } = await createTestRuntime();
+  phone.device.sendCrash();
+  await advanceTime(0);
+
+  await restartProcess(6 * MINUTE_MS);
+
+  expect(getLatestIncident().state).toBe('countdown');
+});
+
+test('starts a new incident for a crash during a repeated countdown', async () => {
+  const { phone, advanceTime, restartProcess, getIncidents } = await createTestRuntime();
+  phone.device.sendCrash();
+  await advanceTime(0);
+  await restartProcess(HOUR_MS);
+
+  phone.device.sendCrash();
+
+  expect(getIncidents()).toHaveLength(2);
+});
+
+test('says how late the text is after a repeated countdown', async () => {
   const { phone, advanceTime, restartProcess } = await createTestRuntime();
   phone.device.sendCrash();
   await advanceTime(0);

@@ -68,6 +68,16 @@ test('speaks the outcome once it is known', async () => {
   ]);
 });
 
+test('does not speak during an emergency call', async () => {
+  const { runtime, phone, advanceTime } = await createTestRuntime();
+  phone.device.sendCrash();
+
+  runtime.calls.callEmergency();
+  await advanceTime(30_000);
+
+  expect(phone.alarm.spokenTexts).toEqual([]);
+});
+
 test('opens the delivery status when the outcome notification is tapped', async () => {
   const { runtime, phone, advanceTime, getLatestIncident } = await createTestRuntime();
   phone.device.sendCrash();

@@ -72,6 +72,15 @@ test('ends when the SOS button is pressed', async () => {
   ]);
 });
 
+test('ends when the driver calls the emergency number', async () => {
+  const { runtime, getIncidents } = await createTestRuntime();
+  runtime.testAlert.startTest();
+
+  runtime.calls.callEmergency();
+
+  expect(getIncidents()[0]).toMatchObject({ type: 'test', state: 'cancelled', isDismissed: true });
+});
+
 test('labels its alarm as a test', async () => {
   const { runtime, phone, advanceTime } = await createTestRuntime();
 

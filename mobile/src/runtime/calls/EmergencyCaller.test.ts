@@ -117,6 +117,26 @@ describe('the number', () => {
     expect(getNumbers(phone.dialer.calls)).toEqual(['999']);
   });
 
+  test('is the local one just after a change of country', async () => {
+    const { runtime, phone } = await createTestRuntime();
+    phone.system.regionInfo.networkCountry = 'GB';
+
+    runtime.calls.callEmergency();
+
+    expect(getNumbers(phone.dialer.calls)).toEqual(['999']);
+  });
+
+  test('is the one that the driver entered while abroad', async () => {
+    const { runtime, phone } = await createTestRuntime({
+      configurePhone: ({ system }) => (system.regionInfo.networkCountry = 'GB'),
+    });
+    await runtime.settings.saveProfile({ emergencyNumber: '112' });
+
+    runtime.calls.callEmergency();
+
+    expect(getNumbers(phone.dialer.calls)).toEqual(['112']);
+  });
+
   test('differs for texts when emergencySmsNumber is set', async () => {
     const { runtime, phone, advanceTime } = await createTestRuntime({
       profile: { emergencySmsNumber: '+12025550111' },

@@ -53,6 +53,16 @@ test('follows the alert with the location link alone', async () => {
   ]);
 });
 
+test('texts as soon as a fresh fix arrives', async () => {
+  const { phone, advanceTime } = await createTestRuntime();
+  await advanceTime(10_000);
+
+  phone.device.sendSos();
+  await advanceTime(5000);
+
+  expect(getTimes(findAttempts(phone, SOS_ALERT))).toEqual([11_000, 11_000]);
+});
+
 test('calls at once and texts at 3 s with location off', async () => {
   const { phone, advanceTime } = await createTestRuntime({
     configurePhone: ({ location }) => location.disableLocation(),

@@ -124,6 +124,18 @@ describe('retries', () => {
     expect(getTimes(listAlerts({ accepted: true }))).toEqual([50_000, 50_200, 50_200]);
   });
 
+  test('release the other messages when a probe has no result for 5 s', async () => {
+    const { phone, advanceTime, listAlerts } = await startCrash();
+    phone.setAirplaneMode(true);
+    await advanceTime(45_000);
+
+    phone.smsSender.hasService = true;
+    phone.smsSender.setMode('no_result');
+    await advanceTime(20_000);
+
+    expect(getTimes(listAlerts({ accepted: true }))).toEqual([50_000, 55_000, 55_000]);
+  });
+
   test('run at once when the data connection returns', async () => {
     const { phone, advanceTime, listAlerts } = await startCrash({ platform: 'ios' });
     phone.connectivity.setOnline(false);

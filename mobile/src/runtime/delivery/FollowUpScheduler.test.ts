@@ -1,4 +1,5 @@
 import { JON_NUMBER, MAYA_NUMBER, SAMPLE_POSITION } from '../../../test/builders';
+import { createTestRuntime } from '../../../test/createTestRuntime';
 import {
   CRASH_ALERT,
   findAttempts,
@@ -126,6 +127,36 @@ describe('location updates', () => {
     ]);
   });
 
+  test('follow an approximate fix once, when a fresh one arrives', async () => {
+    const { phone, advanceTime } = await createTestRuntime({ contacts: [] });
+    phone.location.loseSignal();
+    await advanceTime(45_000);
+    phone.device.sendCrash();
+    await advanceTime(30_000);
+
+    phone.location.setPosition(SAMPLE_POSITION);
+    await advanceTime(MINUTE_MS);
+
+    expect(findAttempts(phone, LOCATION_UPDATE)).toHaveLength(1);
+  });
+
+  test('report the first fix that is twice as accurate, and the first within 100 m', async () => {
+    const { phone, advanceTime } = await startCrash({
+      position: { ...SAMPLE_POSITION, accuracyM: 800 },
+    });
+    await advanceTime(30_000);
+
+    for (const accuracyM of [500, 400, 150, 100, 8]) {
+      phone.location.setPosition({ ...SAMPLE_POSITION, accuracyM });
+      await advanceTime(30_000);
+    }
+
+    expect(findAttempts(phone, LOCATION_UPDATE, { to: '911' })).toMatchObject([
+      { text: expect.stringContaining('+/-400 m') },
+      { text: expect.stringContaining('+/-100 m') },
+    ]);
+  });
+
   test('skip a recipient whose late alert already had the fix', async () => {
     const { phone, advanceTime } = await startCrash({ position: null });
     phone.smsSender.setMode('error', '911');
@@ -150,14 +181,17 @@ describe('location updates', () => {
     expect(findAttempts(phone, LOCATION_UPDATE)).toEqual([]);
   });
 
-  test('ignore movement within 200 m plus the accuracy of both fixes', async () => {
+  test.each([
+    ['ignore movement within', 0.0019, 0],
+    ['report movement beyond', 0.002, 1],
+  ])('%s 200 m plus the accuracy of both fixes', async (_, latOffset, expectedCount) => {
     const { phone, advanceTime } = await startCrash();
     await advanceTime(30_000);
 
-    phone.location.setPosition({ ...SAMPLE_POSITION, lat: SAMPLE_POSITION.lat + 0.0019 });
+    phone.location.setPosition({ ...SAMPLE_POSITION, lat: SAMPLE_POSITION.lat + latOffset });
     await advanceTime(5 * MINUTE_MS);
 
-    expect(findAttempts(phone, LOCATION_UPDATE)).toEqual([]);
+    expect(findAttempts(phone, LOCATION_UPDATE, { to: '911' })).toHaveLength(expectedCount);
   });
 
   test('report continuous movement three times, 2 minutes apart', async () => {

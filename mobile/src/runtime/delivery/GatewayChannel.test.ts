@@ -14,6 +14,15 @@ test('logs a refusal and retries every 10 s', async () => {
   expect(getLatestIncident().deliveries[0].error).toContain('HTTP 500');
 });
 
+test('waits for a response that takes just under 8 s', async () => {
+  const { phone, advanceTime, getLatestIncident } = await startCrash({ platform: 'ios' });
+  phone.gateway.responseDelayMs = 7999;
+
+  await advanceTime(28_000);
+
+  expect(getLatestIncident().deliveries[1].status).toBe('sent');
+});
+
 test('marks a request as failed after 8 s', async () => {
   const { phone, advanceTime, getLatestIncident } = await startCrash({ platform: 'ios' });
   phone.gateway.setMode('timeout');

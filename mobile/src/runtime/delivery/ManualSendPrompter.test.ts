@@ -65,3 +65,26 @@ test('opens the composer for the emergency number on Android without the SMS per
 
   expect(getNumbers(phone.composer.history)).toEqual(['911']);
 });
+
+test('opens the composer at 30 s when the server still fails', async () => {
+  const { phone, advanceTime } = await startCrash({
+    platform: 'ios',
+    configurePhone: ({ gateway }) => (gateway.capabilities.shortNumbers = ['911']),
+  });
+  phone.gateway.setMode('error');
+
+  await advanceTime(60_000);
+
+  expect(phone.composer.history).toMatchObject([{ to: '911', atMs: 30_000 }]);
+});
+
+test('opens the composer for a retraction when the phone is offline', async () => {
+  const { runtime, phone, advanceTime, getLatestIncident } = await startCrash({ platform: 'ios' });
+  await advanceTime(30_000);
+  phone.connectivity.setOnline(false);
+
+  runtime.alerts.retractAlert(getLatestIncident().id);
+  await advanceTime(0);
+
+  expect(phone.composer.history.at(-1).text).toContain('says they are OK');
+});

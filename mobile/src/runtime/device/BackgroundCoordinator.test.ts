@@ -39,6 +39,17 @@ test('keeps monitoring after the location permission is revoked', async () => {
   expect(getLatestIncident()).toMatchObject({ state: 'sent', locationQuality: 'none' });
 });
 
+test("updates the service's types when a grant changes and the status does not", async () => {
+  const { runtime, phone, advanceTime } = await createTestRuntime({ contacts: [] });
+  const startMonitoring = jest.spyOn(phone.background, 'startMonitoring');
+
+  phone.system.setPermission('location', 'denied');
+  runtime.readiness.runChecks();
+  await advanceTime(0);
+
+  expect(startMonitoring).toHaveBeenCalledTimes(1);
+});
+
 test('holds the incident task while retries continue', async () => {
   const { phone, advanceTime } = await createTestRuntime();
   phone.setAirplaneMode(true);

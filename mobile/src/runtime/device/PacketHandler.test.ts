@@ -18,3 +18,13 @@ test('starts a countdown for a packet with an unknown battery level', async () =
 
   expect(getLatestIncident().state).toBe('countdown');
 });
+
+test('texts the local number for a crash just after a change of country', async () => {
+  const { phone, advanceTime } = await createTestRuntime();
+  phone.system.regionInfo.networkCountry = 'GB';
+
+  phone.device.sendCrash();
+  await advanceTime(20_000);
+
+  expect(phone.smsAttempts[0].to).toBe('999');
+});

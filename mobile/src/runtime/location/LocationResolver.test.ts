@@ -28,6 +28,7 @@ test('texts a recent fix on time, marked approx, when requests never settle', as
 
 test('falls back to its own recent fix when the system has no last known one', async () => {
   const { phone, advanceTime, getLatestIncident } = await createTestRuntime();
+  await advanceTime(10 * MINUTE_MS);
   phone.location.loseSignal();
   jest.spyOn(phone.location, 'getLastKnownFix').mockResolvedValue(null);
   await advanceTime(45_000);

@@ -85,6 +85,7 @@ describe('a lost function', () => {
   test.each([
     ['bluetooth', (phone) => phone.ble.setState('off')],
     ['deviceBattery', (phone) => (phone.device.batteryPct = 9)],
+    ['smsPermission', (phone) => phone.system.setPermission('sms', 'denied')],
   ])('is reported for %s', async (checkId, breakFunction) => {
     const { phone, advanceTime } = await createTestRuntime();
 

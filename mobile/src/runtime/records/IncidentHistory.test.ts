@@ -70,6 +70,16 @@ test('deletes the rows of an incident on the phone and on the server', async () 
   expect(phone.gateway.messages).toEqual([]);
 });
 
+test("leaves none of a deleted incident's text in the database file", async () => {
+  const { runtime, phone, advanceTime, getLatestIncident } = await createTestRuntime();
+  phone.device.sendCrash();
+  await advanceTime(30_000);
+
+  await runtime.history.deleteIncident(getLatestIncident().id);
+
+  expect(Buffer.from(phone.database.exportBytes()).includes('Shoreline')).toBe(false);
+});
+
 test('stops the retries even when the rows cannot be deleted', async () => {
   const { runtime, phone, advanceTime } = await createTestRuntime();
   phone.setAirplaneMode(true);
