@@ -23,7 +23,7 @@ test(
   captureState({
     driver: null,
     arrange: (app) => resumeOnboarding(app, 'done'),
-    expectedText: '5 permissions are off',
+    expectedText: '6 permissions are off',
   }),
 );
 
@@ -79,7 +79,7 @@ test(
   'no gps fix',
   captureState({
     arrange: loseGpsSignal,
-    expectedText: 'No fix yet',
+    expectedText: 'Searching…',
   }),
 );
 

@@ -20,7 +20,7 @@ export const home = {
     lastSeen: 'Last seen',
     gps: 'GPS',
     unknown: 'Unknown',
-    gpsStates: { off: 'Off', paused: 'Paused', searching: 'No fix yet' },
+    gpsStates: { off: 'Off', paused: 'Paused', searching: 'Searching…' },
   },
   callHint: 'Opens the dialer with {{number}} filled in',
   test: {

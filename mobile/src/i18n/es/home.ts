@@ -23,7 +23,7 @@ export const home: Translation<typeof english> = {
     lastSeen: 'Visto',
     gps: 'GPS',
     unknown: 'Sin datos',
-    gpsStates: { off: 'Apagado', paused: 'En pausa', searching: 'Sin señal' },
+    gpsStates: { off: 'Apagado', paused: 'En pausa', searching: 'Buscando…' },
   },
   callHint: 'Abre el teléfono con el {{number}} ya marcado',
   test: {

@@ -11,6 +11,8 @@ import { StatusBadge, type StatusBadgeProps } from '../../components/StatusBadge
 import type { DeviceState } from '../../domain/device';
 import { useAppState } from '../../hooks/useAppState';
 import type { RootNavigation } from '../../navigation/types';
+import { selectReadiness } from '../../runtime/selectors';
+import type { AppState } from '../../runtime/state';
 import { SPACING } from '../../theme/metrics';
 import { DeviceReadings } from './DeviceReadings';
 
@@ -20,11 +22,19 @@ const STATE_BADGES: Record<DeviceState, Omit<StatusBadgeProps, 'label'>> = {
   disconnected: { icon: 'slash', tone: 'critical' },
 };
 
+function selectLinkState(state: AppState): DeviceState {
+  const { device, isHeartbeatMissing } = state;
+  if (device === null || selectReadiness(state).status === 'bluetooth_unavailable')
+    return 'disconnected';
+  // A link that carries no heartbeats is being re-established, and would carry no crash either.
+  return device.state === 'connected' && isHeartbeatMissing ? 'connecting' : device.state;
+}
+
 export function DeviceCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const device = useAppState((state) => state.device);
-  const isHeartbeatMissing = useAppState((state) => state.isHeartbeatMissing);
+  const linkState = useAppState(selectLinkState);
   const vehicleDesc = useAppState((state) => state.profile?.vehicleDesc);
 
   if (device === null) {
@@ -46,15 +56,15 @@ export function DeviceCard(): ReactElement {
     );
   }
 
-  // A link that carries no heartbeats is being re-established, and would carry no crash either.
-  const state = device.state === 'connected' && isHeartbeatMissing ? 'connecting' : device.state;
   return (
     <RowGroup style={styles.card}>
       <Row
-        leading={<DeviceIllustration isActive={state === 'connected'} />}
+        leading={<DeviceIllustration isActive={linkState === 'connected'} />}
         title={device.name}
         subtitle={vehicleDesc}
-        trailing={<StatusBadge label={t(`home.device.states.${state}`)} {...STATE_BADGES[state]} />}
+        trailing={
+          <StatusBadge label={t(`home.device.states.${linkState}`)} {...STATE_BADGES[linkState]} />
+        }
       />
       <DeviceReadings device={device} />
     </RowGroup>

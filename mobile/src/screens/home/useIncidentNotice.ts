@@ -2,15 +2,23 @@ import { useTranslation } from 'react-i18next';
 
 import type { BannerProps } from '../../components/Banner';
 import { useRuntime } from '../../context/RuntimeContext';
+import { getCurrentMessages, getDeliveryProgress } from '../../domain/deliveryProgress';
 import type { IncidentRecord } from '../../domain/incident';
 import { hasPendingMessages } from '../../domain/incidentQueries';
 import { formatClockTime } from '../../domain/time';
 import { useIncidents } from '../../hooks/useIncidents';
 
+function hasUnsentTexts(incident: IncidentRecord): boolean {
+  return (
+    hasPendingMessages(incident) ||
+    getDeliveryProgress(getCurrentMessages(incident)) === 'needs_manual_send'
+  );
+}
+
 /** The newest incident with unsent texts, else the newest that may still send a follow-up. */
 function findOngoingAlert(incidents: IncidentRecord[]): IncidentRecord | undefined {
   return (
-    incidents.findLast(hasPendingMessages) ??
+    incidents.findLast(hasUnsentTexts) ??
     incidents.findLast(({ phase, messages }) => phase === 'active' && messages.length > 0)
   );
 }
@@ -25,7 +33,7 @@ export function useIncidentNotice(): BannerProps | null {
     return {
       id: incident.id,
       startedAt: incident.appReceivedAt,
-      isUnsent: hasPendingMessages(incident),
+      isUnsent: hasUnsentTexts(incident),
     };
   });
   if (alert === null) return null;

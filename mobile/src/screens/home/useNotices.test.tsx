@@ -35,6 +35,12 @@ it('merges several denied permissions into one banner that names their functions
   expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
 });
 
+it('counts every permission that the permission list shows as off', async () => {
+  await renderWithDeniedPermissions('location', 'backgroundLocation', 'notifications');
+
+  expect(screen.getByText('3 permissions are off')).toBeOnTheScreen();
+});
+
 it('opens the permission list from the merged banner', async () => {
   const app = await renderWithDeniedPermissions('location', 'notifications');
 
@@ -59,6 +65,16 @@ it('reopens a closed alert whose texts are unsent', async () => {
   await app.pressButton('View: Alert in progress');
 
   expect(app.getLatestIncident().isDismissed).toBe(false);
+});
+
+it('warns about a text that the driver has yet to send', async () => {
+  const app = await renderApp({ platform: 'ios' });
+  await app.runAction(() => app.phone.system.setForeground(false));
+  await app.runAction(() => app.phone.device.sendCrash(), 28_000);
+
+  await app.pressButton('Close');
+
+  expect(screen.getByText('Some texts haven’t gone out yet.')).toBeOnTheScreen();
 });
 
 it('shows no alert in progress after a cancelled countdown', async () => {

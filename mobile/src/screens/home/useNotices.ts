@@ -10,6 +10,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { formatList } from '../../i18n/formatters';
 import type { RootNavigation } from '../../navigation/types';
 import { selectEmergencyNumbers, selectReadiness } from '../../runtime/selectors';
+import { countMissingPermissions } from '../connection/countMissingPermissions';
 import { useProblemDescriber } from '../connection/useProblemDescriber';
 import { useIncidentNotice } from './useIncidentNotice';
 
@@ -24,6 +25,7 @@ function needsNotice({ id, result }: ReadinessCheck): boolean {
 function describePermissions(
   t: TFunction,
   permissions: PermissionName[],
+  missingCount: number,
   onPress: () => void,
 ): BannerProps {
   const functions: string[] = permissions.map((name) => t(`home.permissions.functions.${name}`));
@@ -31,7 +33,7 @@ function describePermissions(
     functions.length > MAX_NAMED_FUNCTION_COUNT
       ? [...functions.slice(0, MAX_NAMED_FUNCTION_COUNT - 1), t('home.permissions.more')]
       : functions;
-  const title = t('home.permissions.title', { count: permissions.length });
+  const title = t('home.permissions.title', { count: missingCount });
   const label = t('connection.actions.review');
   return {
     title,
@@ -48,6 +50,7 @@ export function useNotices(): BannerProps[] {
   const describeProblem = useProblemDescriber();
   const incidentNotice = useIncidentNotice();
   const problems = getRootProblems(useAppState(selectReadiness)).filter(needsNotice);
+  const missingPermissionCount = useAppState(countMissingPermissions);
   const { isAbroad, callNumber } = useAppState(selectEmergencyNumbers);
 
   const notices = incidentNotice ? [incidentNotice] : [];
@@ -55,7 +58,9 @@ export function useNotices(): BannerProps[] {
   if (permissions.length > 1) {
     const otherProblems = problems.filter(({ id }) => findCheckPermission(id) === null);
     notices.push(
-      describePermissions(t, permissions, () => navigation.navigate('Permissions')),
+      describePermissions(t, permissions, missingPermissionCount, () =>
+        navigation.navigate('Permissions'),
+      ),
       ...otherProblems.map(describeProblem),
     );
   } else {

@@ -14,15 +14,10 @@ import { useAppState } from '../../hooks/useAppState';
 import { joinDetails } from '../../i18n/formatters';
 import type { RootNavigation } from '../../navigation/types';
 import { selectEmergencyNumbers, selectProfile } from '../../runtime/selectors';
-import type { AppState } from '../../runtime/state';
+import { countMissingPermissions } from '../connection/countMissingPermissions';
 import { CancelWindowRow } from './CancelWindowRow';
 import { DeleteDataRow } from './DeleteDataRow';
 import { ServerDeletionBanner } from './ServerDeletionBanner';
-
-function countMissingPermissions({ phoneStatus }: AppState): number {
-  const states = Object.values(phoneStatus?.permissions ?? {});
-  return states.filter((state) => state !== 'granted' && state !== 'unavailable').length;
-}
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
