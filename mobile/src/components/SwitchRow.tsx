@@ -5,19 +5,13 @@ import { useTheme } from '../context/ThemeContext';
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the control, because a native switch is smaller than a touch target. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled,
-  ...rowProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -25,7 +19,6 @@ export function SwitchRow({
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle ?? undefined}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
     >
       <Row

@@ -42,7 +42,6 @@ export const contacts = {
     },
     callOnSosBody: 'Call this number when you press SOS',
     callOnSosReplaces: 'Call this number instead of {{name}}',
-    save: 'Save',
   },
   picker: {
     action: 'Choose from my contacts',

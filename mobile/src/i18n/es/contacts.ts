@@ -45,7 +45,6 @@ export const contacts: Translation<typeof english> = {
     },
     callOnSosBody: 'Llamar a este número al pulsar SOS',
     callOnSosReplaces: 'Llamar a este número en lugar de a {{name}}',
-    save: 'Guardar',
   },
   picker: {
     action: 'Elegir de mis contactos',

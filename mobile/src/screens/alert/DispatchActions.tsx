@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonPair } from '../../components/ButtonPair';
 import { CallEmergencyButton } from '../../components/CallEmergencyButton';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { SEND_HOLD_MS } from '../../runtime/Runtime';
 import { selectEmergencyNumbers } from '../../runtime/selectors';
-import { ButtonPair } from './ButtonPair';
 import { HoldButton } from './HoldButton';
 
 /** The two ways to end the countdown early by asking for help. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonPair } from '../../components/ButtonPair';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getCurrentMessages } from '../../domain/deliveryProgress';
 import { isPending } from '../../domain/outgoingMessage';
 import { STOP_HOLD_MS } from '../../runtime/Runtime';
-import { ButtonPair } from './ButtonPair';
 import { CloseButton } from './CloseButton';
 import { HoldButton } from './HoldButton';
 import type { IncidentProps } from './IncidentProps';

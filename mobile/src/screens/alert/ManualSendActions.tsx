@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonPair } from '../../components/ButtonPair';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { OutgoingMessage } from '../../domain/outgoingMessage';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { SPACING } from '../../theme/metrics';
-import { ButtonPair } from './ButtonPair';
 
 export function ManualSendActions({ message }: { message: OutgoingMessage }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { summarizeIncident } from '../../domain/incidentQueries';
 import type { Profile } from '../../domain/profile';
 import { formatClockTime, type Timestamp } from '../../domain/time';
 import { formatDate } from '../../i18n/formatDate';
-import { formatPosition, joinDetails } from '../../i18n/formatters';
+import { formatPosition, joinDetails, joinLines } from '../../i18n/formatters';
 import { describeHeading, getIncidentPosition } from './describeLocation';
 import { describeOutcome } from './describeOutcome';
 import { describeTimelineEntry, describeTimelineLimits } from './describeTimelineEntry';
@@ -26,10 +26,6 @@ function formatTimeWithSeconds(timestamp: Timestamp): string {
 export function formatUtcOffset(timezoneOffsetMin: number): string {
   const minutes = Math.abs(timezoneOffsetMin);
   return `UTC${timezoneOffsetMin > 0 ? '-' : '+'}${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
-}
-
-function joinLines(...lines: (string | null | false)[]): string {
-  return lines.filter(Boolean).join('\n');
 }
 
 function formatSummary({ t, language }: i18n, incident: IncidentRecord): string {

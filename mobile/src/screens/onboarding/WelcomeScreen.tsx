@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CallEmergencyButton } from '../../components/CallEmergencyButton';
 import { Halos } from '../../components/Halos';
@@ -16,6 +15,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { selectProfile } from '../../runtime/selectors';
 import { SPACING } from '../../theme/metrics';
+import { ServerDeletionBanner } from '../settings/ServerDeletionBanner';
 import { useOnboardingStep } from './useOnboardingStep';
 import { WelcomeBackground } from './WelcomeBackground';
 import { WelcomeFeature } from './WelcomeFeature';
@@ -52,13 +52,7 @@ export function WelcomeScreen(): ReactElement {
           </>
         }
       >
-        {isDeletionPending && (
-          <Banner
-            icon="cloud-off"
-            title={t('settings.serverDeletion.title')}
-            message={t('settings.serverDeletion.body')}
-          />
-        )}
+        <ServerDeletionBanner tone="brand" />
         <View style={styles.hero}>
           <Halos size={heroSize} ringWidth={heroSize / 9} color="onHero" opacities={RING_OPACITIES}>
             <Logo size={heroSize * 0.4} />

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonPair } from '../../components/ButtonPair';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useAppState } from '../../hooks/useAppState';
 import { usePairingState } from '../../hooks/usePairingState';
-import { SPACING } from '../../theme/metrics';
 import type { PairingView } from './usePairingSession';
-
-const MIN_BUTTON_WIDTH = 120;
 
 /** The buttons that lead out of a view in which pairing cannot proceed by itself. */
 export function PairingActions({ view }: { view: PairingView }): ReactElement | null {
   const { t } = useTranslation();
   const { pairing, readiness } = useRuntime();
+  const { selectedDevice } = usePairingState();
   const isBlocked = useAppState((state) => state.phoneStatus?.permissions.bluetooth === 'blocked');
 
   switch (view) {
@@ -47,37 +45,20 @@ export function PairingActions({ view }: { view: PairingView }): ReactElement | 
       );
     case 'connection_failed':
     case 'save_failed':
-      return <FailureActions />;
+      return (
+        <ButtonPair>
+          <Button
+            label={t('pairing.searchAgain')}
+            variant="secondary"
+            onPress={() => pairing.startScan()}
+          />
+          <Button
+            label={t('common.retry')}
+            onPress={() => selectedDevice && pairing.pairDevice(selectedDevice)}
+          />
+        </ButtonPair>
+      );
     default:
       return null;
   }
 }
-
-function FailureActions(): ReactElement {
-  const { t } = useTranslation();
-  const { pairing } = useRuntime();
-  const { selectedDevice } = usePairingState();
-  const { fontScale } = useWindowDimensions();
-  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
-  return (
-    <View style={styles.row}>
-      <Button
-        label={t('pairing.searchAgain')}
-        variant="secondary"
-        style={buttonStyle}
-        onPress={() => pairing.startScan()}
-      />
-      {selectedDevice && (
-        <Button
-          label={t('common.retry')}
-          style={buttonStyle}
-          onPress={() => pairing.pairDevice(selectedDevice)}
-        />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});

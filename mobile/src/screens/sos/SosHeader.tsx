@@ -32,7 +32,7 @@ function describeRecentCall(t: TFunction, call: Delivery, name: string): StatusH
   };
 }
 
-function describePlace(t: TFunction, { status, fix }: IncidentLocation): string {
+function describeLocation(t: TFunction, { status, fix }: IncidentLocation): string {
   if (fix === null) return t(`alert.location.${status}.title`);
   return t(`call.sos.place.${status}`, { place: fix.address?.street ?? formatCoordinates(fix) });
 }
@@ -53,7 +53,7 @@ export function SosHeader({ incident }: IncidentProps): ReactElement {
   if (incident.retractedAt !== null)
     return <StatusHeader {...describeDelivery(t, incident, emergencyNumbers)} />;
 
-  const message = joinLines(describePlace(t, location), describeVehicle(t, profile));
+  const message = joinLines(describeLocation(t, location), describeVehicle(t, profile));
   if (call && (call.status === 'failed' || now - call.at < CALL_TITLE_TIMEOUT_MS)) {
     return <StatusHeader {...describeRecentCall(t, call, calleeName)} message={message} />;
   }

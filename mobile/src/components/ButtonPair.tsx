@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../theme/metrics';
+import { SPACING } from '../theme/metrics';
 
 const MIN_BUTTON_WIDTH = 120;
 
