@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The action moves below the text when it would leave the text less than this width. */
-const MIN_TEXT_WIDTH = 140;
+const MIN_TEXT_WIDTH = 136;
 
 export interface BannerProps {
   title: string;
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.md,
   },
   text: { flexGrow: 1, flexShrink: 1, gap: 1, paddingVertical: SPACING.xs },
   action: {

@@ -1,11 +1,12 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { useTheme } from '../context/ThemeContext';
 import { useBackHandler } from '../hooks/useBackHandler';
-import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { CORNER_RADIUS, SCREEN_MARGIN, SPACING } from '../theme/metrics';
+import { PinnedFooter } from './PinnedFooter';
 
 interface BottomSheetProps {
   /** Called on a swipe down, a backdrop tap or Back. The parent then unmounts the sheet. */
@@ -24,7 +25,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const bottomClearance = useBottomClearance();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const sheetRef = useRef<ActionSheetRef>(null);
   // The library's own Back listener outlives a sheet that is unmounted while open.
   useBackHandler(onClose);
@@ -56,10 +57,14 @@ export function BottomSheet({
       indicatorStyle={{ ...styles.indicator, backgroundColor: colors.outlineStrong }}
       onClose={onClose}
     >
-      <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+      <ScrollView
+        {...scrollViewProps}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
+      <PinnedFooter hasDivider={isOverflowing}>{footer}</PinnedFooter>
     </ActionSheet>
   );
 }
@@ -73,5 +78,4 @@ const styles = StyleSheet.create({
   indicator: { width: 40, height: 5, marginTop: SPACING.md, opacity: 0.5 },
   scrollView: { flexGrow: 0, flexShrink: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

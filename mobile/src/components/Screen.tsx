@@ -11,7 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../context/ThemeContext';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
+import { PinnedFooter } from './PinnedFooter';
 
 interface ScreenProps {
   /** Pinned above the content. */
@@ -37,6 +39,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -51,6 +54,7 @@ export function Screen({
         {header ? <View style={styles.header}>{header}</View> : null}
         {isScrollable ? (
           <ScrollView
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={[
@@ -64,9 +68,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
-        ) : null}
+        {footer ? <PinnedFooter hasDivider={isOverflowing}>{footer}</PinnedFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -81,5 +83,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
   },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

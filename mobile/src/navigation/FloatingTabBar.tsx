@@ -36,6 +36,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       style={styles.container}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <View style={[styles.backdrop, { backgroundColor: colors.canvas }]} />
       <View role="tablist" style={[styles.bar, barStyle]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
@@ -78,6 +79,14 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', right: SCREEN_MARGIN, bottom: 0, left: SCREEN_MARGIN },
+  // Hides the content that would scroll past below the bar.
+  backdrop: {
+    position: 'absolute',
+    top: SPACING.xxl,
+    right: -SCREEN_MARGIN,
+    bottom: 0,
+    left: -SCREEN_MARGIN,
+  },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.sm,
