@@ -12,6 +12,11 @@ declare module 'i18next' {
 
 export const TRANSLATIONS = { en, es };
 
+/** A phone number takes the article, which contracts: `al 911` but `a Maya` and `a 5 contactos`. */
+function addSpanishPreposition(names: string): string {
+  return `${/^(\+|\d\d)/.test(names) ? 'al' : 'a'} ${names}`;
+}
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
@@ -22,5 +27,6 @@ export function createI18n(language: Language): i18n {
     // Output goes to native text views and notifications, never to HTML.
     interpolation: { escapeValue: false },
   });
+  instance.services.formatter?.add('withPreposition', addSpanishPreposition);
   return instance;
 }

@@ -19,7 +19,7 @@ const en = {
   scriptHeading: 'What to tell the dispatcher',
   scriptSituation: '“I got an alert from someone’s car. They may need help.”',
   scriptLocation:
-    '“At {time} they were at {lat} {latDirection}, {lon} {lonDirection}, give or take {spokenAccuracy}.”',
+    '“As of {time}, they were at {lat} {latDirection}, {lon} {lonDirection}, give or take {spokenAccuracy}.”',
   scriptDriver: 'Read out the driver’s name, vehicle and plate from the text you got.',
   distanceHeading: 'Far from the driver?',
   distanceNote:
@@ -59,7 +59,7 @@ const es = {
   scriptSituation: '«Recibí una alerta del vehículo de otra persona. Puede necesitar ayuda».',
   scriptLocation:
     '«Estaba en {lat} {latDirection}, {lon} {lonDirection}, con un margen de {spokenAccuracy}. Hora: {time}».',
-  scriptDriver: 'Lee el nombre, el vehículo y la matrícula del mensaje que recibiste.',
+  scriptDriver: 'Lee el nombre, el vehículo y la placa del mensaje que recibiste.',
   distanceHeading: '¿Estás lejos de esa persona?',
   distanceNote:
     'Tu llamada llega a una central cercana a ti. Di que la emergencia es en otro lugar.',

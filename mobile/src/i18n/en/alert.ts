@@ -13,7 +13,7 @@ export const alert = {
   countdown: {
     title: 'Crash detected',
     recipients: 'We’ll text {{names}}',
-    noRoute: 'We can’t text anyone for you right now. Call if you can.',
+    noRoute: 'We can’t text anyone for you right now. Call\u00a0if\u00a0you\u00a0can.',
     checkingRoutes: 'Cancel if you don’t need help',
     contactCount_one: '{{count}} contact',
     contactCount_other: '{{count}} contacts',
@@ -113,8 +113,8 @@ export const alert = {
     not_sent: 'No longer trying',
     checkReply: 'Check Messages for a reply',
     takesNoTexts: 'Takes no texts here',
-    tries_one: '{{count}} try',
-    tries_other: '{{count}} tries',
+    tries_one: '{{count}}\u00a0try',
+    tries_other: '{{count}}\u00a0tries',
   },
   channel: { native_sms: 'Text', gateway_sms: 'Text over internet', call: 'Call' },
   failure: {

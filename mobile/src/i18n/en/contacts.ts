@@ -60,7 +60,7 @@ export const contacts = {
     lastDesignated:
       'This is your only contact. Nobody you know will get a text after a crash or an SOS press.',
     insurer: 'You’ll no longer be able to call them after an SOS press.',
-    nextSosContact: 'An SOS press will call {{name}} instead.',
+    nextSosContact: 'SOS will call {{name}} instead.',
     failed: 'We couldn’t delete this contact. Please try again.',
   },
 } as const;

@@ -61,7 +61,7 @@ export const settings = {
     pair: 'Pair a device',
     pairAgain: 'Re-pair',
     pairAgainBody: 'This device stays paired until another one connects',
-    firmware: 'Software',
+    firmware: 'Firmware',
     pairedAt: 'Paired',
     forget: {
       action: 'Forget this device',

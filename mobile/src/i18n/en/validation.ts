@@ -6,7 +6,7 @@ import type { ValidationKey } from '../../domain/validationKey';
 
 export const validation = {
   driverNameRequired: 'Enter your name, so people know who needs help.',
-  driverNameUnreadable: "Write your name in letters. Alerts can't include emoji.",
+  driverNameUnreadable: 'Write your name in letters. Alerts can’t include emoji.',
   driverNameTooLong: `Shorten your name to ${PROFILE_FIELD_LIMITS.driverName} characters or fewer.`,
   vehicleDescTooLong: `Use ${PROFILE_FIELD_LIMITS.vehicleDesc} characters or fewer. Color, make and model are enough.`,
   plateTooLong: `A plate can have up to ${PROFILE_FIELD_LIMITS.plate} characters.`,
@@ -20,6 +20,6 @@ export const validation = {
   phoneInvalid:
     'Enter a full phone number with its area code. For another country, start with + and the country code.',
   phoneDuplicate: 'You already have a contact with this number.',
-  contactLimitReached: `You already have ${DESIGNATED_CONTACT_LIMIT} contacts. Remove one to add another.`,
-  insurerExists: 'You already have an insurer. Edit or remove that one first.',
+  contactLimitReached: `You already have ${DESIGNATED_CONTACT_LIMIT} contacts. Delete one to add another.`,
+  insurerExists: 'You already have an insurer. Edit or delete that one first.',
 } as const satisfies Record<ValidationKey, string>;

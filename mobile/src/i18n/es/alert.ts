@@ -15,8 +15,8 @@ export const alert: Translation<typeof english> = {
 
   countdown: {
     title: 'Choque detectado',
-    recipients: 'Avisaremos a {{names}}',
-    noRoute: 'Ahora no podemos avisar a nadie por ti. Llama si puedes.',
+    recipients: 'Avisaremos {{names, withPreposition}}',
+    noRoute: 'Ahora no podemos avisar a nadie por ti. Llama\u00a0si\u00a0puedes.',
     checkingRoutes: 'Cancela si no necesitas ayuda',
     contactCount_one: '{{count}} contacto',
     contactCount_other: '{{count}} contactos',
@@ -32,7 +32,7 @@ export const alert: Translation<typeof english> = {
   },
   testCountdown: {
     title: 'Alerta de prueba',
-    recipients: 'Una alerta real avisaría a {{names}}',
+    recipients: 'Una alerta real avisaría {{names, withPreposition}}',
     noRoute: 'Ahora una alerta real no podría avisar a nadie por sí sola',
     prefix: 'Termina en',
     elapsed: '{{elapsed}} · esta prueba no envía ni llama',
@@ -92,11 +92,13 @@ export const alert: Translation<typeof english> = {
     retractionSending: 'El resto de la alerta se detuvo.',
     retractionSent: 'Enviado a las {{time}}.',
     emergencyCallback: 'Si te llaman del {{number}}, contesta y díselo también.',
-    sentTo: 'Se envió a {{names}}.',
+    sentTo: 'Se envió {{names, withPreposition}}.',
     noSignal: 'Tu teléfono no tiene señal. Seguiremos intentándolo aunque cierres esta pantalla.',
-    retrying: 'Seguiremos intentando avisar a {{names}} aunque cierres esta pantalla.',
-    needs_manual_send: 'No podemos escribir a {{names}} por ti. Toca Escribir y envíalo.',
-    composer_opened: 'No podemos saber si tu SMS a {{names}} se envió.',
+    retrying:
+      'Seguiremos intentando avisar {{names, withPreposition}} aunque cierres esta pantalla.',
+    needs_manual_send:
+      'No podemos escribir {{names, withPreposition}} por ti. Toca Escribir y envíalo.',
+    composer_opened: 'No podemos saber si tu SMS {{names, withPreposition}} se envió.',
     stopped: 'Llama al {{number}} si necesitas ayuda.',
   },
   badge: {
@@ -115,12 +117,12 @@ export const alert: Translation<typeof english> = {
     sending: 'SMS',
     needs_manual_send: 'No se envía solo',
     composer_opened: 'Abierto en Mensajes',
-    unconfirmed: 'Puede que se haya enviado',
+    unconfirmed: 'Quizá se envió',
     not_sent: 'Ya no se intenta',
-    checkReply: 'Mira en Mensajes si responden',
+    checkReply: 'Mira si te responden',
     takesNoTexts: 'Aquí no recibe SMS',
-    tries_one: '{{count}} intento',
-    tries_other: '{{count}} intentos',
+    tries_one: '{{count}}\u00a0intento',
+    tries_other: '{{count}}\u00a0intentos',
   },
   channel: { native_sms: 'SMS', gateway_sms: 'SMS por internet', call: 'Llamada' },
   failure: {
@@ -128,7 +130,7 @@ export const alert: Translation<typeof english> = {
     radio_error: 'Error de red',
     no_result: 'Sin confirmación',
     offline: 'Sin internet',
-    server_error: 'Falló el SMS por internet',
+    server_error: 'Falló por internet',
     recipient_rejected: 'No recibe SMS por internet',
     app_in_background: 'La app no estaba abierta',
     call_unavailable: 'No se puede llamar',
@@ -149,17 +151,18 @@ export const alert: Translation<typeof english> = {
   retraction: {
     action: 'Decir a todos que estoy bien',
     confirmTitle: '¿Seguro que estás bien?',
-    confirmMessage: 'Diremos a {{names}} que no necesitas ayuda y detendremos los SMS pendientes.',
-    manualMessage: 'El SMS a {{names}} tendrás que enviarlo tú.',
+    confirmMessage:
+      'Diremos {{names, withPreposition}} que no necesitas ayuda y detendremos los SMS pendientes.',
+    manualMessage: 'El SMS {{names, withPreposition}} tendrás que enviarlo tú.',
     confirm: 'Sí, estoy bien',
     section: 'SMS «Estoy bien»',
     alertSection: 'Alerta anterior',
   },
   testResult: {
     passed: 'Prueba superada',
-    failed_one: 'La prueba encontró {{count}} problema',
-    failed_other: 'La prueba encontró {{count}} problemas',
-    message: 'Era una prueba. No se escribió ni se llamó a nadie.',
+    failed_one: 'La prueba encontró {{count}}\u00a0problema',
+    failed_other: 'La prueba encontró {{count}}\u00a0problemas',
+    message: 'Fue una prueba. No se avisó a nadie.',
     cancelledMessage:
       'La cancelaste igual que una alerta real. No se escribió ni se llamó a nadie.',
     fix_one: 'Resolver el problema',

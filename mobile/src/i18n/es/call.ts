@@ -21,8 +21,9 @@ export const call: Translation<typeof english> = {
   },
 
   whereYouAre: 'Diles dónde estás',
-  latitude: { label: 'Latitud', positive: 'N', negative: 'S' },
-  longitude: { label: 'Longitud', positive: 'E', negative: 'O' },
+  // The letter O, for oeste, would be read out as one more zero.
+  latitude: { label: 'Latitud', positive: 'norte', negative: 'sur' },
+  longitude: { label: 'Longitud', positive: 'este', negative: 'oeste' },
   heading: 'Ibas hacia el {{direction}}',
   compass: {
     north: 'norte',
@@ -47,8 +48,8 @@ export const call: Translation<typeof english> = {
   text: {
     confirm: 'Enviar SMS',
     emergency: {
-      action: '¿Sin voz? Escribir al {{number}}',
-      confirmTitle: '¿Pedir ayuda al {{number}} por SMS?',
+      action: '¿No puedes hablar? SMS\u00a0al\u00a0{{number}}',
+      confirmTitle: '¿Pedir ayuda al {{number}} por\u00a0SMS?',
       confirmMessage:
         'Diremos que necesitas ayuda y, si lo sabemos, dónde estás. {{caveat}}, así que llama si puedes.',
     },
@@ -75,7 +76,7 @@ export const call: Translation<typeof english> = {
     },
     permission: {
       call: {
-        title: 'Sin acceso a llamadas, SOS no puede marcar solo',
+        title: 'Sin acceso a llamadas, SOS no puede llamar por sí solo',
         allow: 'Permitir llamadas',
       },
       sms: {

@@ -10,9 +10,9 @@ export const connection: Translation<typeof english> = {
   summary: {
     checking: 'Comprobando…',
     passing: 'Todo funciona',
-    outOfRange: 'Dispositivo fuera de alcance',
-    problems_one: '{{count}} cosa por resolver',
-    problems_other: '{{count}} cosas por resolver',
+    outOfRange: 'Fuera de alcance',
+    problems_one: '{{count}} problema',
+    problems_other: '{{count}} problemas',
   },
   actions: {
     add: 'Añadir',
@@ -54,7 +54,7 @@ export const connection: Translation<typeof english> = {
     backupLatency: 'El respaldo respondió en {{latencyMs}}\u00a0ms',
     latency: 'Respondió en {{latencyMs}}\u00a0ms',
     location: 'Precisa · permitida siempre',
-    calls: 'Marca solo, con altavoz',
+    calls: 'Llama por sí solo, con altavoz',
     background: 'Activa',
     charging: 'cargando',
   },
@@ -67,7 +67,7 @@ export const connection: Translation<typeof english> = {
     smsRestricted: {
       title: '¿No puedes activar los SMS?',
       message:
-        'En Ajustes, abre el menú de tres puntos y elige primero “Permitir ajustes restringidos”.',
+        'En Ajustes, abre el menú de tres puntos y elige primero «Permitir ajustes restringidos».',
     },
     bluetooth: {
       name: 'Bluetooth',
@@ -82,17 +82,17 @@ export const connection: Translation<typeof english> = {
     backgroundLocation: {
       name: 'Ubicación siempre',
       purpose: 'Te ubica con el teléfono bloqueado',
-      loss: 'Sin permiso: bloqueado, quizá no te ubique',
+      loss: 'Sin permiso: quizá no te ubiquemos con el teléfono bloqueado',
     },
     sms: {
       name: 'SMS',
       purpose: 'Envía la alerta por ti',
-      loss: 'Sin permiso: este teléfono no enviará SMS solo',
+      loss: 'Sin permiso: este teléfono no enviará SMS por sí solo',
     },
     call: {
       name: 'Llamadas',
       purpose: 'Marca cuando pulsas SOS',
-      loss: 'Sin permiso: SOS no marcará solo',
+      loss: 'Sin permiso: SOS no llamará por sí solo',
     },
     notifications: {
       name: 'Notificaciones',
@@ -104,11 +104,11 @@ export const connection: Translation<typeof english> = {
     title: 'Mantén Mileflare activa',
     batteryOptimization: {
       name: 'Segundo plano',
-      purpose: 'Evita el ahorro de batería',
+      purpose: 'Para que el ahorro de batería no la detenga',
     },
     unusedAppReset: {
       name: 'Activa aunque no la abras',
-      purpose: 'Requiere desactivar “Pausar actividad”',
+      purpose: 'Requiere desactivar «Pausar actividad»',
     },
     fullScreenAlerts: {
       name: 'Pantalla de bloqueo',

@@ -8,7 +8,7 @@ export const contacts: Translation<typeof english> = {
   designatedSection: 'Tu gente · {{total}} de {{limit}}',
   insurerSection: 'Aseguradora',
   callOnSos: 'Llamada SOS',
-  sosFallback: 'Nadie tiene activada la “Llamada SOS”, así que al pulsar SOS se llama a {{name}}.',
+  sosFallback: 'Nadie tiene activada la «Llamada SOS», así que al pulsar SOS se llama a {{name}}.',
   full: 'Tu lista está llena. Elimina a alguien para añadir a otra persona.',
   manualText: {
     title: 'No podemos escribir a {{names}} por ti',
@@ -63,7 +63,7 @@ export const contacts: Translation<typeof english> = {
     lastDesignated:
       'Es tu único contacto. Nadie que conozcas recibirá un mensaje tras un choque ni cuando pulses SOS.',
     insurer: 'Ya no podrás llamarle después de pulsar SOS.',
-    nextSosContact: 'Al pulsar SOS se llamará a {{name}}.',
+    nextSosContact: 'La llamada SOS irá a {{name}}.',
     failed: 'No pudimos eliminar este contacto. Inténtalo de nuevo.',
   },
 };

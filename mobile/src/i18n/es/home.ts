@@ -67,6 +67,6 @@ export const home: Translation<typeof english> = {
   },
   abroad: {
     title: 'Estás en otro país',
-    message: 'Usamos el número de emergencias local, el {{number}}.',
+    message: 'Usamos el número de emergencias local: {{number}}.',
   },
 };

@@ -4,15 +4,15 @@ import type { Translation } from '../Translation';
 export const notifications: Translation<typeof english> = {
   alarm: {
     crash: {
-      title: 'Accidente detectado',
+      title: 'Choque detectado',
       body: 'Tu alerta está a punto de enviarse. Si estás bien, abre Mileflare y mantén pulsado Cancelar.',
       speech:
-        'Accidente detectado. Tu alerta está a punto de enviarse. Si estás bien, mantén pulsado Cancelar.',
+        'Choque detectado. Tu alerta está a punto de enviarse. Si estás bien, mantén pulsado Cancelar.',
     },
     test: {
       title: 'Alerta de prueba',
       body: 'Es solo una prueba. No se enviará nada.',
-      speech: 'Esto es una prueba de tu alerta de accidente. No se enviará nada.',
+      speech: 'Esto es una prueba de tu alerta de choque. No se enviará nada.',
     },
   },
   outcome: {
@@ -73,7 +73,7 @@ export const notifications: Translation<typeof english> = {
     body: 'Comprueba que está enchufado y abre Mileflare antes de volver a conducir.',
   },
   monitoring: {
-    protected: { title: 'Tienes protección', body: 'Tu dispositivo está conectado.' },
+    protected: { title: 'Protección activa', body: 'Tu dispositivo está conectado.' },
     limited: {
       title: 'Protección parcial',
       body: 'Hay funciones desactivadas. Abre Mileflare para activarlas.',
@@ -88,7 +88,7 @@ export const notifications: Translation<typeof english> = {
     },
     out_of_range: {
       title: 'Esperando a tu dispositivo',
-      body: 'Las alertas vuelven cerca de tu vehículo.',
+      body: 'Las alertas vuelven cerca de tu auto.',
     },
     no_contacts: {
       title: 'Añade un contacto',

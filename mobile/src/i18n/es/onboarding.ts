@@ -12,7 +12,7 @@ export const onboarding: Translation<typeof english> = {
   },
   welcome: {
     headline: 'Pide ayuda cuando tú no puedes.',
-    detection: 'Tu dispositivo siente el choque',
+    detection: 'Tu dispositivo detecta el choque',
     cancellation: 'Tienes {{seconds}} segundos para cancelar',
     messaging: 'Enviamos tu ubicación por ti',
     start: 'Empezar',

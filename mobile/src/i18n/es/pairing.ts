@@ -47,7 +47,7 @@ export const pairing: Translation<typeof english> = {
     },
     paired: {
       title: 'Dispositivo vinculado',
-      body: 'Se reconecta solo en cada viaje.',
+      body: 'Se reconecta por sí solo en cada viaje.',
     },
   },
   tips: {

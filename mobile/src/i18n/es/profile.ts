@@ -35,7 +35,7 @@ export const profile: Translation<typeof english> = {
       NO: 'En Noruega es para personas registradas con discapacidad auditiva o del habla y una SIM noruega.',
       US: 'En EE. UU. depende de la central local.',
     },
-    manualSend: 'En iPhone tienes que tocar Enviar tú.',
+    manualSend: 'En iPhone tienes que enviarlo tú.',
     advice: 'También escribimos a los contactos que añadas.',
   },
   discard: {

@@ -21,7 +21,7 @@ export const settings: Translation<typeof english> = {
     title: 'Número de emergencias',
     localNumber: 'Número local en el extranjero',
     callNumber: 'Número para llamar',
-    callNumberHint: 'Se abre en el marcador al tocar “Llamar a emergencias”.',
+    callNumberHint: 'Se abre en el marcador al tocar «Llamar a emergencias».',
     smsNumber: 'Número para mensajes (opcional)',
     smsNumberHint: 'Solo si tu central regional recibe mensajes en un número propio.',
     abroad: {
@@ -41,7 +41,7 @@ export const settings: Translation<typeof english> = {
     },
   },
   preview: {
-    title: 'Vista del mensaje',
+    title: 'Vista previa del SMS',
     edit: 'Editar tus datos',
     followUpSection: 'Mensajes que le siguen',
     followUps: {
@@ -64,7 +64,7 @@ export const settings: Translation<typeof english> = {
     pair: 'Vincular un dispositivo',
     pairAgain: 'Volver a vincular',
     pairAgainBody: 'Este sigue vinculado hasta que se conecte otro',
-    firmware: 'Software',
+    firmware: 'Firmware',
     pairedAt: 'Vinculado',
     forget: {
       action: 'Olvidar este dispositivo',

@@ -104,5 +104,5 @@ test('is in Spanish on a Spanish phone', async () => {
   await app.runAction(() => app.runtime.calls.callEmergency(), 2000);
 
   expect(screen.getByRole('heading', { name: 'Llamada de emergencia' })).toBeOnTheScreen();
-  expect(screen.getByText('122.08410 O')).toBeOnTheScreen();
+  expect(screen.getByText('122.08410 oeste')).toBeOnTheScreen();
 });

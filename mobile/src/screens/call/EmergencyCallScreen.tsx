@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useRuntime } from '../../context/RuntimeContext';
 import { getCalls } from '../../domain/incidentQueries';
 import { useAppState } from '../../hooks/useAppState';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { selectEmergencyNumbers } from '../../runtime/selectors';
 import { AlertScreenLayout } from '../alert/AlertScreenLayout';
 import { AnyNetworkBanner } from '../alert/AnyNetworkBanner';
@@ -23,6 +24,7 @@ export function EmergencyCallScreen({ incident }: IncidentProps): ReactElement {
   const { alerts } = useRuntime();
   const { callNumber: number, textStatus } = useAppState(selectEmergencyNumbers);
   const isOnline = useAppState((state) => state.isOnline);
+  const isNarrow = useIsNarrowLayout();
   const latestCall = getCalls(incident).at(-1);
   const hasCallFailed = latestCall?.status === 'failed';
   const hasDialerOpened = latestCall !== undefined && !hasCallFailed;
@@ -42,7 +44,11 @@ export function EmergencyCallScreen({ incident }: IncidentProps): ReactElement {
           <CallEmergencyButton
             label={t(hasDialerOpened ? 'call.callAgain' : 'alert.callNumber', { number })}
           />
-          <ManualAlertButton incident={incident} recipientRole="emergency" icon="message-square" />
+          <ManualAlertButton
+            incident={incident}
+            recipientRole="emergency"
+            icon={isNarrow ? undefined : 'message-square'}
+          />
         </>
       }
       secondaryActions={

@@ -38,7 +38,7 @@ function AddressLines({ address }: { address: Address }): ReactElement {
   );
 }
 
-/** Uses a hemisphere letter, because a minus sign is easily left out when read aloud. */
+/** Names the hemisphere, because a minus sign is easily left out when read aloud. */
 function Coordinate({
   axis,
   degrees,

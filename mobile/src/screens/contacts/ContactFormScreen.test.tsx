@@ -123,7 +123,7 @@ describe('deletion', () => {
 
     await app.pressButton('Delete contact');
 
-    expect(screen.getByText(/An SOS press will call Jon Okafor instead/)).toBeOnTheScreen();
+    expect(screen.getByText(/SOS will call Jon Okafor instead/)).toBeOnTheScreen();
   });
 
   it('deletes nothing without confirmation', async () => {
