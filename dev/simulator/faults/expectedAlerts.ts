@@ -69,7 +69,7 @@ function listEndings(trace: Trace, packetStep: TraceStep): ExpectedAlert['ending
     if (type === 'delete_all_data' || step.targetIncidentId === incidentId) {
       return { atMs, attemptIndex, type };
     }
-    const isCancel = step.crashCountdownIds.includes(incidentId) && isHoldCompleted(trace, step);
+    const isCancel = step.cancellableIds.includes(incidentId) && isHoldCompleted(trace, step);
     return isCancel ? { atMs: atMs + FULL_CANCEL_HOLD_MS, attemptIndex, type } : [];
   });
 }

@@ -14,7 +14,8 @@ export interface TraceStep {
   hasReachedApp: boolean;
   /** The index of the first SMS attempt after the event. */
   attemptIndex: number;
-  crashCountdownIds: string[];
+  /** The crashes that a cancel hold starting with this event applies to. */
+  cancellableIds: string[];
   /** False also for a countdown that only a cancel hold keeps running. */
   isCancelWindowOpen: boolean;
   /** The incident that a stop or retraction applies to. */
@@ -54,22 +55,27 @@ async function takeSnapshot(phone: FakePhone, atMs: number): Promise<StorageSnap
 
 async function recordStep(simulation: Simulation, event: ScenarioEvent): Promise<TraceStep> {
   const { runtime, phone, getIncidents } = simulation.testRuntime;
+  const now = runtime.clock.getTime();
   const incidents = getIncidents();
   const crashCountdowns = incidents.filter(
     ({ type, state }) => type === 'crash' && state === 'countdown',
   );
   const isCancelWindowOpen = crashCountdowns.some(
-    ({ countdownEndsAt }) => runtime.clock.getTime() <= (countdownEndsAt ?? 0),
+    ({ countdownEndsAt }) => now <= (countdownEndsAt ?? 0),
   );
   const attemptIndex = phone.smsAttempts.length;
   const hasReachedApp =
     event.type === 'receive_packet' ? phone.device.isSubscribed() : phone.isProcessRunning();
   await simulation.runEvent(event);
+  // A new hold releases the previous one first, which dispatches a crash whose window has ended.
+  const isCancellable = ({ id, countdownEndsAt }: IncidentRecord): boolean =>
+    now < (countdownEndsAt ?? 0) ||
+    getIncidents().some((incident) => incident.id === id && incident.state === 'countdown');
   return {
     event,
     hasReachedApp,
     attemptIndex,
-    crashCountdownIds: crashCountdowns.map(({ id }) => id),
+    cancellableIds: crashCountdowns.filter(isCancellable).map(({ id }) => id),
     isCancelWindowOpen,
     targetIncidentId: findActionTarget(event.type, incidents)?.id,
     createdIncidentId: getIncidents().find(({ id }) => incidents.every((known) => known.id !== id))

@@ -52,6 +52,16 @@ test('sends a crash that follows the window while a cancel hold finishes', async
   expect(violations).toEqual([]);
 });
 
+test("sends a crash whose hold is released and started again at the window's end", async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 20_000, type: 'hold_cancel' },
+    { atMs: 21_000, type: 'hold_cancel' },
+  ]);
+
+  expect(violations).toEqual([]);
+});
+
 test('ignores the repeat of a cancelled crash after a clock change and a restart', async () => {
   const violations = await checkEvents([
     { atMs: 1000, ...CRASH },
