@@ -1,4 +1,5 @@
 import { JON_NUMBER, MAYA_NUMBER, SAMPLE_POSITION } from '../../../test/builders';
+import { createTestRuntime } from '../../../test/createTestRuntime';
 import { getNumbers, getTimes } from '../../../test/smsQueries';
 import { startCrash } from '../../../test/startCrash';
 
@@ -93,4 +94,20 @@ test('skips the gateway on Android for a number that the server does not text', 
   await advanceTime(25_000);
 
   expect(getNumbers(listAlerts({ channel: 'gateway_sms' }))).toEqual([MAYA_NUMBER, JON_NUMBER]);
+});
+
+test('texts through the server on iOS while NetInfo still reports a stale offline state', async () => {
+  const observeOnline = (listener) => {
+    listener(false);
+    return () => undefined;
+  };
+  const { phone, advanceTime } = await createTestRuntime({
+    platform: 'ios',
+    wrapAdapters: (adapters) => ({ ...adapters, connectivity: { observeOnline } }),
+  });
+
+  phone.device.sendCrash();
+  await advanceTime(21_000);
+
+  expect(phone.getSentTexts(MAYA_NUMBER)[0]).toMatch(/^Automatic crash alert/);
 });

@@ -22,7 +22,7 @@ export class GatewayChannel {
     const { isOnline, gatewayCapabilities } = this.context.appStore.getState();
     // A retraction waits for the deletion of the incident's queued texts, which would erase it too.
     if (this.context.incidents.getJournal().serverDeletionIds.includes(incident.id)) return false;
-    // As the only channel it is always tried, so that each failure is logged.
+    // As the only channel it is always tried: `isOnline` can be stale after an iOS suspension.
     if (isOnlyChannel) return true;
     // A request that cannot succeed can still time out, and the text could then no longer change.
     const isExcluded =
@@ -40,9 +40,9 @@ export class GatewayChannel {
       to: message.recipient.number,
       text: attempt.text,
     };
-    const result = appStore.getState().isOnline
-      ? await gateway.sendSms(this.token.getToken(), request)
-      : OFFLINE_RESULT;
-    recordResult(this.context, message, attempt, result);
+    const { isOnline } = appStore.getState();
+    const result = await gateway.sendSms(this.token.getToken(), request);
+    const isOffline = !isOnline && result.status === 'failed' && result.reason === 'no_result';
+    recordResult(this.context, message, attempt, isOffline ? OFFLINE_RESULT : result);
   }
 }

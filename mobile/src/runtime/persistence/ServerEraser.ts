@@ -54,7 +54,6 @@ export class ServerEraser {
 
   private async requestIncidentErasure(incidentId: string): Promise<void> {
     if (!this.pendingIncidentIds.has(incidentId)) return;
-    this.assertOnline();
     await Promise.all(
       this.token
         .listTokens()
@@ -68,16 +67,9 @@ export class ServerEraser {
 
   private async requestInstallationErasure(token: string): Promise<void> {
     const { appStore, gateway, secrets } = this.context;
-    this.assertOnline();
     await gateway.deleteInstallation(token);
     await secrets.removeRetiredToken(token);
     this.pendingTokens.delete(token);
     appStore.setState({ isServerDeletionPending: this.pendingTokens.size > 0 });
-  }
-
-  private assertOnline(): void {
-    if (!this.context.appStore.getState().isOnline) {
-      throw new Error('the phone has no data connection');
-    }
   }
 }
