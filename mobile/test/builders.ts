@@ -106,3 +106,7 @@ export function buildDelivery(overrides: Partial<Delivery> = {}): Delivery {
     ...overrides,
   };
 }
+
+export const FIVE_CONTACTS = [1, 2, 3, 4, 5].map((index) =>
+  buildContactDraft({ name: `Contact ${index}`, phoneE164: `+1202555010${index}` }),
+);

@@ -1,12 +1,7 @@
-import { buildContactDraft } from './builders';
 import type { FakePhone } from './fakes/FakePhone';
 import type { SmsAttempt } from './fakes/phoneEvent';
 
 export const CRASH_ALERT = /^Automatic crash alert/;
-
-export const FIVE_CONTACTS = [1, 2, 3, 4, 5].map((index) =>
-  buildContactDraft({ name: `Contact ${index}`, phoneE164: `+1202555010${index}` }),
-);
 
 /** The submissions whose text matches `pattern` and whose other fields equal `fields`. */
 export function findAttempts(

@@ -86,3 +86,8 @@ export function getCompassPoint(headingDeg: number): CompassPoint {
 export function formatDegrees(degrees: number): string {
   return Number(degrees.toFixed(5)).toFixed(5);
 }
+
+/** Whole meters, rounded up so that a text never claims more precision than the fix has. */
+export function roundAccuracyM(accuracyM: number): number {
+  return Math.max(1, Math.ceil(accuracyM));
+}

@@ -1,13 +1,8 @@
-import { formatDegrees, type LocationFix } from './location';
+import { formatDegrees, roundAccuracyM, type LocationFix } from './location';
 import { SECOND_MS } from './time';
 
 const CHECKSUM_MULTIPLIER = 31;
 const CHECKSUM_MODULUS = 9973;
-
-/** Whole meters, rounded up so that a text never claims more precision than the fix has. */
-export function roundAccuracyM(accuracyM: number): number {
-  return Math.max(1, Math.ceil(accuracyM));
-}
 
 /** The position is in the fragment, which a browser never sends to the server. */
 export function buildLocationLink(

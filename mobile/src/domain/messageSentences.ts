@@ -1,5 +1,4 @@
-import { formatDegrees, getLocationQuality, type LocationFix } from './location';
-import { roundAccuracyM } from './locationLink';
+import { formatDegrees, getLocationQuality, roundAccuracyM, type LocationFix } from './location';
 import { fillTemplate, type MessageTemplates } from './messageTemplates';
 import { toSmsText } from './smsText';
 import { formatClockTime, MINUTE_MS, SECOND_MS, type Timestamp } from './time';

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatDegrees, type Coordinates } from '../domain/location';
-import { roundAccuracyM } from '../domain/locationLink';
+import { formatDegrees, roundAccuracyM, type Coordinates } from '../domain/location';
 import type { Recipient } from '../domain/recipient';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Timestamp } from '../domain/time';
 

@@ -1,6 +1,5 @@
 import type { IncidentRecord } from '../../domain/incident';
-import { formatDegrees, getLocationQuality } from '../../domain/location';
-import { roundAccuracyM } from '../../domain/locationLink';
+import { formatDegrees, getLocationQuality, roundAccuracyM } from '../../domain/location';
 import type { RuntimeContext } from '../RuntimeContext';
 import { removeNotification, showNotification } from '../support/notifications';
 import { Reconciler } from '../support/Reconciler';

@@ -1,5 +1,5 @@
-import { JON_NUMBER, MAYA_NUMBER } from '../../../test/builders';
-import { CRASH_ALERT, FIVE_CONTACTS, getNumbers, getTimes } from '../../../test/smsQueries';
+import { FIVE_CONTACTS, JON_NUMBER, MAYA_NUMBER } from '../../../test/builders';
+import { CRASH_ALERT, getNumbers, getTimes } from '../../../test/smsQueries';
 import { startCrash } from '../../../test/startCrash';
 import { DAY_MS, MINUTE_MS } from '../../domain/time';
 

@@ -1,12 +1,6 @@
-import { JON_NUMBER, MAYA_NUMBER, SAMPLE_POSITION } from '../../../test/builders';
+import { FIVE_CONTACTS, JON_NUMBER, MAYA_NUMBER, SAMPLE_POSITION } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import {
-  CRASH_ALERT,
-  findAttempts,
-  FIVE_CONTACTS,
-  getNumbers,
-  getTimes,
-} from '../../../test/smsQueries';
+import { CRASH_ALERT, findAttempts, getNumbers, getTimes } from '../../../test/smsQueries';
 import { startCrash } from '../../../test/startCrash';
 import { MINUTE_MS } from '../../domain/time';
 

@@ -1,6 +1,5 @@
-import { buildContactDraft, JON_NUMBER } from '../../../test/builders';
+import { buildContactDraft, FIVE_CONTACTS, JON_NUMBER } from '../../../test/builders';
 import { createTestRuntime } from '../../../test/createTestRuntime';
-import { FIVE_CONTACTS } from '../../../test/smsQueries';
 
 const listContacts = (runtime) => runtime.appStore.getState().contacts;
 
