@@ -64,6 +64,11 @@ module.exports = defineConfig([
     files: ['mobile/src/**'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { property: 'groupBy', message: 'Hermes lacks it.' },
+      ],
       'import/no-restricted-paths': [
         'error',
         {
