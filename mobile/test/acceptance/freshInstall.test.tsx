@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../renderApp';
 
-const SETUP_STEP_COUNT = 5;
+const SETUP_PAGE_COUNTS = { android: 5, ios: 6 };
 
 async function openHomeOnFreshInstall() {
   const app = await renderApp({ isFreshInstall: true });
   await app.pressButton('Get started');
-  for (let index = 0; index < SETUP_STEP_COUNT; index += 1) await app.pressButton('Skip');
+  const pageCount = SETUP_PAGE_COUNTS[app.runtime.platform];
+  for (let index = 0; index < pageCount; index += 1) await app.pressButton('Skip');
   return app;
 }
 

@@ -40,7 +40,7 @@ export function SetupPermissionsScreen(): ReactElement {
       step="permissions"
       title={t('onboarding.permissions.title')}
       description={t('connection.permissions.description')}
-      onSkip={goToNextStep}
+      onSkip={goToNextPage}
       footer={<Button label={t('common.continue')} onPress={goToNextPage} />}
     >
       <PermissionsPanel />

@@ -44,13 +44,21 @@ describe('Welcome', () => {
 
 describe('step navigation', () => {
   it('resumes at the same step after a restart', async () => {
-    const app = await renderApp({ isFreshInstall: true });
-    await app.pressButton('Get started');
+    const app = await resumeAtStep('pairing');
     await app.pressButton('Skip');
 
     await app.restartProcess();
 
-    expect(screen.getByRole('progressbar', { name: 'Step 2 of 5' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Step 3 of 5' })).toBeOnTheScreen();
+  });
+
+  it("shows an iPhone's limits also when the permissions are skipped", async () => {
+    const app = await renderApp({ platform: 'ios', isFreshInstall: true });
+    await app.pressButton('Get started');
+
+    await app.pressButton('Skip');
+
+    expect(getHeading(/iPhone/)).toBeOnTheScreen();
   });
 
   it('goes back from a resumed step', async () => {
