@@ -50,6 +50,10 @@ describe('parsePhoneE164', () => {
     expect(parsePhoneE164('0800 1234567 (24h)', 'DE')).toBe('+498001234567');
   });
 
+  test.each(['1-800-AAA-HELP', '(800) aaa-help'])('reads the keypad letters of %s', (input) => {
+    expect(parsePhoneE164(input, 'US')).toBe('+18002224357');
+  });
+
   test("drops Mexico's former mobile prefix", () => {
     expect(parsePhoneE164('+52 1 55 1234 5678', 'US')).toBe('+525512345678');
   });

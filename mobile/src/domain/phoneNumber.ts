@@ -11,6 +11,9 @@ const IGNORED_CHARACTERS = /[\s\p{Pd}\p{Default_Ignorable_Code_Point}]/gu;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 /** The digits of a note such as `(24h)` would extend a number in a region with variable lengths. */
 const TRAILING_NOTE = /(\d)\([^)]*\)$/;
+/** A North American toll-free number, which an insurer may spell with letters. */
+const TOLL_FREE_NUMBER = /^\+?1?\(?8(\d)\1\)?[\dA-Z]{7}$/i;
+const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 
 /** Removes spaces, dashes and invisible characters, and converts digits to ASCII. */
 export function normalizeNumberInput(input: string): string {
@@ -22,7 +25,7 @@ export function normalizeNumberInput(input: string): string {
 
 /** Returns the E.164 form of `input`, or null. `region` applies to national spellings only. */
 export function parsePhoneE164(input: string, region: string | null): string | null {
-  const number = normalizeNumberInput(input).replace(TRAILING_NOTE, '$1');
+  const number = convertKeypadLetters(normalizeNumberInput(input).replace(TRAILING_NOTE, '$1'));
   if (parseDigits(number).length < MIN_PHONE_DIGIT_COUNT) return null;
   return parseValidNumber(number, region) ?? parseValidNumber(normalizePrefix(number), null);
 }
@@ -53,6 +56,13 @@ function toAsciiDigit(digit: string): string {
   let offset = 0;
   while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
   return String(offset % 10);
+}
+
+function convertKeypadLetters(number: string): string {
+  if (!TOLL_FREE_NUMBER.test(number)) return number;
+  const toDigit = (letter: string): string =>
+    String(KEYPAD_LETTERS.findIndex((letters) => letters.includes(letter)));
+  return number.toUpperCase().replace(/[A-Z]/g, toDigit);
 }
 
 function normalizePrefix(number: string): string {
