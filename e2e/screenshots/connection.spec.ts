@@ -78,6 +78,17 @@ test(
 );
 
 test(
+  'airplane mode',
+  captureState({
+    arrange: async (app) => {
+      await app.evaluate(({ phone }) => void (phone.system.status.isAirplaneModeOn = true));
+      await openConnection(app, { hasCellularService: false, isOnline: false });
+    },
+    expectedText: 'Airplane mode is on',
+  }),
+);
+
+test(
   'network problems',
   captureState({
     arrange: (app) => openConnection(app, { hasSim: false, isOnline: false }),

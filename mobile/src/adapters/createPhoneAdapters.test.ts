@@ -84,6 +84,7 @@ function createAndroidModules(hasBluetoothPermission) {
       getNetworkCountry: () => 'us',
       isLocked: jest.fn(() => true),
       addListener: jest.fn(),
+      isAirplaneModeOn: () => false,
       isUnusedAppResetEnabled: () => false,
       canUseFullScreenIntent: () => true,
       getPermissions: async () => GRANTED,

@@ -43,6 +43,7 @@ describe('Android', () => {
     const nativeStatus = {
       getPackageName: () => 'com.mileflare.app',
       getNetworkCountry: () => networkCountry,
+      isAirplaneModeOn: () => true,
       isUnusedAppResetEnabled: () => true,
       canUseFullScreenIntent: () => false,
       getPermissions: async () => DENIED,
@@ -72,6 +73,7 @@ describe('Android', () => {
       isBatteryOptimized: true,
       isUnusedAppResetEnabled: true,
       canUseFullScreenAlerts: false,
+      isAirplaneModeOn: true,
       simCount: 2,
       batteryPct: 57,
       isCharging: true,

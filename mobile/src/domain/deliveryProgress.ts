@@ -71,3 +71,10 @@ export function isWaitingForService(incident: IncidentRecord): boolean {
     getCurrentMessages(incident).some(isRetrying)
   );
 }
+
+export function isEveryContactTextFailing(incident: IncidentRecord): boolean {
+  const messages = getCurrentMessages(incident).filter(
+    ({ recipient }) => recipient.role === 'contact',
+  );
+  return messages.length > 0 && messages.every(isRetrying);
+}

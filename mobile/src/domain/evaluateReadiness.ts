@@ -11,6 +11,7 @@ export interface ReadinessInput extends RouteConditions {
   device: Device | null;
   bluetoothState: BluetoothState;
   isHeartbeatMissing: boolean;
+  areContactTextsFailing: boolean;
 }
 
 export interface Readiness {
@@ -79,10 +80,12 @@ function checkPhoneSettings(status: PhoneStatus, isPaired: boolean): ReadinessCh
 }
 
 function checkNetwork({ phoneStatus, isOnline, serverCheck }: ReadinessInput): ReadinessCheck[] {
+  const isRadioOn = invertFlag(phoneStatus?.isAirplaneModeOn ?? null);
   const simCount = phoneStatus?.simCount ?? null;
   const isServerReachable = isOnline && serverCheck ? serverCheck.isReachable : null;
   const gatewaySeverity = hasNativeRoute(phoneStatus) ? 'warning' : 'critical';
   return [
+    ...createCheck('airplaneMode', 'network', isRadioOn, 'critical'),
     ...createCheck('sim', 'network', simCount === null ? null : simCount > 0, 'critical'),
     ...createCheck('data', 'network', isOnline, gatewaySeverity),
     ...createCheck('server', 'network', isServerReachable, gatewaySeverity),
@@ -108,7 +111,8 @@ function getProtectionStatus(
   if (!recipients.some(({ role }) => role === 'contact')) return 'no_contacts';
   if (input.phoneStatus === null) return 'checking';
   if (!isDeviceReporting(input)) return 'out_of_range';
-  if (!canTextContact(recipients)) return 'no_route';
+  // No check reads the radio's signal, so texts that are failing overrule the checks.
+  if (!canTextContact(recipients) || input.areContactTextsFailing) return 'no_route';
   return problems.some(({ result }) => result === 'critical') ? 'limited' : 'protected';
 }
 

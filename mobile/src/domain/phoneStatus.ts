@@ -26,6 +26,7 @@ export interface PhoneStatus {
   isBatteryOptimized: boolean | null;
   isUnusedAppResetEnabled: boolean | null;
   canUseFullScreenAlerts: boolean | null;
+  isAirplaneModeOn: boolean | null;
   simCount: number | null;
   batteryPct: number | null;
   isCharging: boolean;

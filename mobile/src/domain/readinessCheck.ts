@@ -17,6 +17,7 @@ export type CheckId =
   | 'unusedAppReset'
   | 'fullScreenAlerts'
   | 'phoneBattery'
+  | 'airplaneMode'
   | 'sim'
   | 'data'
   | 'server'

@@ -12,8 +12,9 @@ export function findProblem({ problems }: Readiness, checkId: CheckId): Readines
 }
 
 /** The checks whose failure explains `problem` by itself. */
-function getCauseIds({ id, result }: ReadinessCheck): CheckId[] {
+export function getCauseIds({ id, result }: ReadinessCheck): CheckId[] {
   if (id === 'backgroundLocationPermission') return ['locationPermission'];
+  if (id === 'sim' || id === 'data') return ['airplaneMode'];
   // A critical `device` is unpaired, which working Bluetooth does not change.
   if (id === 'device' && result === 'warning') return ['bluetooth', 'bluetoothPermission'];
   return [];

@@ -19,7 +19,8 @@ export function canGatewayReach(number: string, capabilities: GatewayCapabilitie
 }
 
 export function hasNativeRoute(phoneStatus: PhoneStatus | null): boolean {
-  return phoneStatus?.permissions.sms === 'granted' && phoneStatus.simCount !== 0;
+  if (phoneStatus === null || phoneStatus.isAirplaneModeOn) return false;
+  return phoneStatus.permissions.sms === 'granted' && phoneStatus.simCount !== 0;
 }
 
 /** The channel that the latest checks expect to reach `number`, or null when there is none. */

@@ -55,6 +55,8 @@ export interface AppState extends DriverData {
   /** Null until the first check. */
   phoneStatus: PhoneStatus | null;
   regionInfo: RegionInfo;
+  /** True while every text of one alert to the contacts is being retried. */
+  areContactTextsFailing: boolean;
   isOnline: boolean;
   isLocked: boolean;
   isChecking: boolean;
@@ -75,6 +77,7 @@ export function createInitialAppState(regionInfo: RegionInfo): AppState {
     droppedPacketCount: 0,
     phoneStatus: null,
     regionInfo,
+    areContactTextsFailing: false,
     isOnline: true,
     isLocked: false,
     isChecking: false,

@@ -44,6 +44,7 @@ export class FakePhoneSystem implements PhoneSystem {
       isBatteryOptimized: isAndroid ? false : null,
       isUnusedAppResetEnabled: isAndroid ? false : null,
       canUseFullScreenAlerts: isAndroid ? true : null,
+      isAirplaneModeOn: isAndroid ? false : null,
       simCount: isAndroid ? 1 : null,
       batteryPct: 80,
       isCharging: false,

@@ -41,6 +41,7 @@ export function createAndroidPhoneSystem(dependencies: Dependencies): PhoneSyste
       isServiceRunning: service.isRunning(),
       isUnusedAppResetEnabled: nativeStatus.isUnusedAppResetEnabled(),
       canUseFullScreenAlerts: nativeStatus.canUseFullScreenIntent(),
+      isAirplaneModeOn: nativeStatus.isAirplaneModeOn(),
       simCount: smsSender.listSimIds().length,
     };
   }

@@ -55,6 +55,7 @@ export function createIosPhoneSystem(dependencies: Dependencies): PhoneSystem {
       isBatteryOptimized: null,
       isUnusedAppResetEnabled: null,
       canUseFullScreenAlerts: null,
+      isAirplaneModeOn: null,
       simCount: null,
     };
   }

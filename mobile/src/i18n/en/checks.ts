@@ -66,6 +66,10 @@ export const checks = {
     problem: 'Phone battery is low',
     consequence: 'No alert can go out if your phone turns off.',
   },
+  airplaneMode: {
+    problem: 'Airplane mode is on',
+    consequence: 'Texts and calls can’t use the mobile network.',
+  },
   sim: {
     problem: 'No active SIM',
     consequence: 'This phone can’t send texts over the mobile network.',

@@ -66,6 +66,10 @@ export const checks: Translation<typeof english> = {
     problem: 'Teléfono con batería baja',
     consequence: 'No saldrá ninguna alerta si tu teléfono se apaga.',
   },
+  airplaneMode: {
+    problem: 'Modo avión activado',
+    consequence: 'Los mensajes y las llamadas no pueden usar la red móvil.',
+  },
   sim: {
     problem: 'No hay una SIM activa',
     consequence: 'Este teléfono no puede enviar mensajes por la red móvil.',

@@ -13,6 +13,7 @@ const SETTINGS_PAGES: Partial<Record<CheckId, SettingsPage>> = {
   batteryOptimization: 'batteryOptimization',
   unusedAppReset: 'unusedAppReset',
   fullScreenAlerts: 'fullScreenAlerts',
+  airplaneMode: 'network',
   sim: 'network',
   data: 'network',
 };

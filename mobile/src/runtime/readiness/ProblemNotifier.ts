@@ -1,4 +1,5 @@
 import type { CheckId, ReadinessCheck } from '../../domain/readinessCheck';
+import { getCauseIds } from '../../domain/readinessProblems';
 import { saveSettingsDetached } from '../persistence/storageAccess';
 import type { RuntimeContext } from '../RuntimeContext';
 import { selectReadiness } from '../selectors';
@@ -8,14 +9,21 @@ import { observeChanges } from '../support/observeChanges';
 /** `DisconnectNotifier` reports the device, and the system reports the phone's battery. */
 const UNREPORTED_CHECK_IDS: CheckId[] = ['device', 'phoneBattery'];
 
-/** These fail briefly in every tunnel or restart, so they are evaluated once per device connection. */
-const TRANSIENT_CHECK_IDS: CheckId[] = ['data', 'server', 'sim', 'contacts', 'service'];
+/** These fail in every tunnel, flight or restart, so they are evaluated once per device connection. */
+const TRANSIENT_CHECK_IDS: CheckId[] = [
+  'airplaneMode',
+  'data',
+  'server',
+  'sim',
+  'contacts',
+  'service',
+];
 
 /** False for a failure that another one in `lostIds` explains, or that has a fallback route. */
-function shouldNotify({ id, hop, result }: ReadinessCheck, lostIds: readonly CheckId[]): boolean {
-  if (id === 'backgroundLocationPermission') return !lostIds.includes('locationPermission');
-  if (id === 'contacts') return lostIds.length === 1;
-  return hop !== 'network' || result === 'critical';
+function shouldNotify(check: ReadinessCheck, lostIds: readonly CheckId[]): boolean {
+  if (getCauseIds(check).some((causeId) => lostIds.includes(causeId))) return false;
+  if (check.id === 'contacts') return lostIds.length === 1;
+  return check.hop !== 'network' || check.result === 'critical';
 }
 
 /** Posts one notification when a check that used to pass fails, and removes it when it passes again. */

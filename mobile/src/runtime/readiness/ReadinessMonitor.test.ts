@@ -1,4 +1,5 @@
 import { createTestRuntime } from '../../../test/createTestRuntime';
+import { startCrash } from '../../../test/startCrash';
 import { MINUTE_MS } from '../../domain/time';
 import { selectReadiness } from '../selectors';
 
@@ -49,6 +50,67 @@ test.each([
   ],
 ])('reports %s when %s', async (expectedStatus, _, options) => {
   expect((await checkReadiness(options)).status).toBe(expectedStatus);
+});
+
+describe('airplane mode', () => {
+  function enableAirplaneMode(phone) {
+    phone.system.status.isAirplaneModeOn = true;
+    phone.connectivity.setOnline(false);
+  }
+
+  test('ends protection as soon as it is turned on', async () => {
+    const { runtime, phone, advanceTime } = await createTestRuntime();
+
+    enableAirplaneMode(phone);
+    await advanceTime(0);
+
+    expect(selectReadiness(runtime.appStore.getState()).status).toBe('no_route');
+  });
+
+  test('posts one notification when the device connects', async () => {
+    const { phone, advanceTime } = await createTestRuntime();
+    await advanceTime(1000);
+    phone.device.setAvailable(false);
+    enableAirplaneMode(phone);
+
+    phone.device.setAvailable(true);
+    await advanceTime(10_000);
+
+    expect(listNotificationIds(phone)).toEqual(['check-airplaneMode']);
+  });
+
+  test('does not prevent native SMS, which Wi-Fi calling may carry', async () => {
+    const { phone, advanceTime } = await startCrash({ configurePhone: enableAirplaneMode });
+
+    await advanceTime(21_000);
+
+    expect(phone.getSentTexts('911')).toHaveLength(1);
+  });
+});
+
+describe('when every text to a contact is failing', () => {
+  async function startFailingAlert() {
+    const app = await startCrash();
+    app.phone.smsSender.hasService = false;
+    app.phone.connectivity.setOnline(false);
+    await app.advanceTime(35_000);
+    return app;
+  }
+
+  test('reports no_route', async () => {
+    const { runtime } = await startFailingAlert();
+
+    expect(selectReadiness(runtime.appStore.getState()).status).toBe('no_route');
+  });
+
+  test('reports protected again once they are sent', async () => {
+    const { runtime, phone, advanceTime } = await startFailingAlert();
+
+    phone.smsSender.hasService = true;
+    await advanceTime(10_000);
+
+    expect(selectReadiness(runtime.appStore.getState()).status).toBe('protected');
+  });
 });
 
 test('lists critical problems before warnings', async () => {

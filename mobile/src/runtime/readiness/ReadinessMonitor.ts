@@ -1,3 +1,4 @@
+import { isEveryContactTextFailing } from '../../domain/deliveryProgress';
 import { MINUTE_MS } from '../../domain/time';
 import type { InstallToken } from '../persistence/InstallToken';
 import { saveSettingsDetached } from '../persistence/storageAccess';
@@ -6,6 +7,7 @@ import { selectIsConnected } from '../selectors';
 import type { AppState } from '../state';
 import { runDetached, tryOperation } from '../support/async';
 import { observeChanges } from '../support/observeChanges';
+import { Reconciler } from '../support/Reconciler';
 import { Timer } from '../support/Timer';
 import { ProblemNotifier } from './ProblemNotifier';
 
@@ -16,7 +18,7 @@ function selectNeedsServer({ device, contacts, storageStatus }: AppState): boole
   return storageStatus === 'ready' && (device !== null || contacts.length > 0);
 }
 
-/** Reads the phone and server statuses that `evaluateReadiness` takes as input. */
+/** Reads the phone, server and delivery statuses that `evaluateReadiness` takes as input. */
 export class ReadinessMonitor {
   private readonly problemNotifier: ProblemNotifier;
   private readonly recheckTimer: Timer;
@@ -39,6 +41,13 @@ export class ReadinessMonitor {
       (state) => [selectNeedsServer(state), state.isOnline],
       () => void this.checkServer(),
     );
+    // Airplane mode has no event of its own here, but it changes the data connection.
+    observeChanges(
+      context.appStore,
+      ({ isOnline }) => [isOnline],
+      () => void this.readPhoneStatus(),
+    );
+    new Reconciler(context, 'read delivery status', () => this.readDeliveryStatus());
   }
 
   runChecks(): void {
@@ -51,6 +60,13 @@ export class ReadinessMonitor {
       this.context.adapters.phone.readStatus(),
     );
     if (phoneStatus) this.context.appStore.setState({ phoneStatus });
+  }
+
+  private readDeliveryStatus(): void {
+    const { appStore, incidents } = this.context;
+    const areContactTextsFailing = incidents.listIncidents().some(isEveryContactTextFailing);
+    if (areContactTextsFailing === appStore.getState().areContactTextsFailing) return;
+    appStore.setState({ areContactTextsFailing });
   }
 
   private async readAllStatuses(): Promise<void> {

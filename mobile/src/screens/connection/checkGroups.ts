@@ -61,7 +61,7 @@ const CHECK_GROUPS: CheckGroup[] = [
     name: 'nativeSms',
     icon: 'message-square',
     requiredId: 'smsPermission',
-    relatedIds: ['sim'],
+    relatedIds: ['airplaneMode', 'sim'],
     formatDetail: (t, { phoneStatus }) =>
       phoneStatus?.simCount
         ? t('connection.details.sims', { count: phoneStatus.simCount })
@@ -99,7 +99,7 @@ const CHECK_GROUPS: CheckGroup[] = [
     name: 'calls',
     icon: 'phone',
     requiredId: 'callPermission',
-    relatedIds: ['sim', 'contacts'],
+    relatedIds: ['airplaneMode', 'sim', 'contacts'],
     formatDetail: (t) => t('connection.details.calls'),
   },
   {

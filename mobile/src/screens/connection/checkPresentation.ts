@@ -29,6 +29,7 @@ export const CHECK_PRESENTATION: Record<CheckId, { icon: IconName; action: FixAc
   unusedAppReset: { icon: 'pause-circle', action: 'fix' },
   fullScreenAlerts: { icon: 'maximize', action: 'allow' },
   phoneBattery: { icon: 'battery', action: null },
+  airplaneMode: { icon: 'slash', action: 'settings' },
   sim: { icon: 'bar-chart', action: 'settings' },
   data: { icon: 'wifi-off', action: 'settings' },
   server: { icon: 'cloud-off', action: 'retry' },

@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { TitleBar } from '../../components/TitleBar';
-import { getCurrentMessages, isRetrying } from '../../domain/deliveryProgress';
-import type { IncidentRecord } from '../../domain/incident';
 import type { ProtectionStatus } from '../../domain/readinessCheck';
 import { useAppState } from '../../hooks/useAppState';
-import { useIncidents } from '../../hooks/useIncidents';
 import { useScreenAnnouncement } from '../../hooks/useScreenAnnouncement';
 import { getShortName } from '../../i18n/formatters';
 import { selectReadiness } from '../../runtime/selectors';
@@ -25,23 +22,9 @@ const STATUS_ICONS: Record<ProtectionStatus, { icon: IconName; tone: Tone }> = {
   no_route: { icon: 'shield-off', tone: 'critical' },
 };
 
-function isEveryContactTextFailing(incident: IncidentRecord): boolean {
-  const messages = getCurrentMessages(incident).filter(
-    ({ recipient }) => recipient.role === 'contact',
-  );
-  return messages.length > 0 && messages.every(isRetrying);
-}
-
-/** No check can read the radio's signal, so texts that are failing overrule the checks. */
-function useProtectionStatus(): ProtectionStatus {
-  const status = useAppState((state) => selectReadiness(state).status);
-  const areTextsFailing = useIncidents((incidents) => incidents.some(isEveryContactTextFailing));
-  return areTextsFailing && (status === 'protected' || status === 'limited') ? 'no_route' : status;
-}
-
 export function ProtectionHeader(): ReactElement {
   const { t } = useTranslation();
-  const status = useProtectionStatus();
+  const status = useAppState((state) => selectReadiness(state).status);
   const name = useAppState((state) => getShortName(state.profile?.driverName ?? ''));
   const title = t(`home.status.${status}.title`);
   useScreenAnnouncement(title);
