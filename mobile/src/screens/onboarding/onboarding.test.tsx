@@ -58,7 +58,7 @@ describe('step navigation', () => {
 
     await app.pressButton('Skip');
 
-    expect(getHeading(/iPhone/)).toBeOnTheScreen();
+    expect(getHeading('About your iPhone')).toBeOnTheScreen();
   });
 
   it('goes back from a resumed step', async () => {
