@@ -90,7 +90,7 @@ test(
       await disconnectNetworks(app);
       await sendCrashAndWait(app, 4000);
     },
-    expectedText: 'We can’t text anyone',
+    expectedText: 'Texts may not go out',
   }),
 );
 

@@ -13,7 +13,7 @@ export const alert = {
   countdown: {
     title: 'Crash detected',
     recipients: 'We’ll text {{names}}',
-    noRoute: 'We can’t text anyone for you right now. Call\u00a0if\u00a0you\u00a0can.',
+    noRoute: 'Texts may not go out right now. Call\u00a0if\u00a0you\u00a0can.',
     checkingRoutes: 'Cancel if you don’t need help',
     contactCount_one: '{{count}} contact',
     contactCount_other: '{{count}} contacts',

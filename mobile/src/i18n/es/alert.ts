@@ -16,7 +16,7 @@ export const alert: Translation<typeof english> = {
   countdown: {
     title: 'Choque detectado',
     recipients: 'Avisaremos {{names, withPreposition}}',
-    noRoute: 'Ahora no podemos avisar a nadie por ti. Llama\u00a0si\u00a0puedes.',
+    noRoute: 'Quizá los SMS no salgan ahora. Llama\u00a0si\u00a0puedes.',
     checkingRoutes: 'Cancela si no necesitas ayuda',
     contactCount_one: '{{count}} contacto',
     contactCount_other: '{{count}} contactos',

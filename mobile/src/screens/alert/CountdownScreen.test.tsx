@@ -52,7 +52,7 @@ describe('recipients', () => {
   test('asks for a call when nobody has a route', async () => {
     await renderCrash(0, { platform: 'ios', contacts: [] });
 
-    expect(screen.getByText(/We can’t text anyone for you/)).toBeOnTheScreen();
+    expect(screen.getByText(/Texts may not go out/)).toBeOnTheScreen();
   });
 
   test('counts the contacts when their names would not fit', async () => {
