@@ -48,6 +48,12 @@ export function selectRoutedRecipients(state: AppState): RoutedRecipient[] {
   }));
 }
 
+const readinessByState = new WeakMap<AppState, Readiness>();
+
+/** Cached, because several subscribers select it after every change, heartbeats included. */
 export function selectReadiness(state: AppState): Readiness {
-  return evaluateReadiness(state, selectRoutedRecipients(state));
+  const readiness =
+    readinessByState.get(state) ?? evaluateReadiness(state, selectRoutedRecipients(state));
+  readinessByState.set(state, readiness);
+  return readiness;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,10 +18,12 @@ export function AlertLayer({ children }: { children: ReactNode }): ReactElement 
   const incident = useIncidents(selectPresentedIncident);
   const isLocked = useAppState((state) => state.isLocked);
   const isAppCovered = incident !== null && incident.type !== 'sos';
+  // This change reaches every view of the app, so it follows the overlay's first frame.
+  const isAppInert = useDeferredValue(incident !== null);
 
   return (
     <>
-      <InertView isInert={incident !== null}>
+      <InertView isInert={isAppInert}>
         <InertView isInert={isLocked}>{children}</InertView>
         {isLocked && !isAppCovered && (
           <View style={StyleSheet.absoluteFill}>
