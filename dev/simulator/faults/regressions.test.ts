@@ -110,3 +110,16 @@ test('submits two resumed crashes to one contact through different channels', as
 
   expect(violations).toEqual([]);
 });
+
+test('does not resume a deleted alert after a long storage outage and a restart', async () => {
+  const violations = await checkEvents([
+    { atMs: 1000, ...CRASH },
+    { atMs: 2000, type: 'set_storage_available', available: false },
+    { atMs: 3000, type: 'delete_all_data' },
+    { atMs: 110_000, type: 'set_storage_available', available: true },
+    { atMs: 120_000, type: 'kill_process' },
+    { atMs: 121_000, type: 'start_process' },
+  ]);
+
+  expect(violations).toEqual([]);
+});

@@ -31,7 +31,13 @@ export class DataEraser {
       await this.eraseStorage();
     } catch (error) {
       appStore.setState({ storageStatus: 'failed' });
-      retryUntilSuccess(this.context, 'erase storage', () => this.eraseStorage(), SECOND_MS);
+      // No backoff: until this succeeds, a restart would resume the deleted incidents.
+      retryUntilSuccess(
+        this.context,
+        'erase storage',
+        () => this.eraseStorage(),
+        () => SECOND_MS,
+      );
       throw error;
     } finally {
       this.serverEraser.eraseInstallations(oldTokens);

@@ -1,10 +1,16 @@
 import { SECOND_MS } from '../../domain/time';
 import type { RuntimeContext } from '../RuntimeContext';
-import { retryUntilSuccess } from '../support/async';
+import { getBackoffDelayMs, retryUntilSuccess } from '../support/async';
 import type { InstallToken } from './InstallToken';
 
-/** Until an incident's rows are erased, the server may still send its queued texts. */
-const MAX_INCIDENT_RETRY_DELAY_MS = 10 * SECOND_MS;
+/** These retries span the 15 minutes in which the server may still send an incident's texts. */
+const FAST_RETRY_COUNT = 100;
+const MAX_FAST_RETRY_DELAY_MS = 10 * SECOND_MS;
+
+function getIncidentRetryDelayMs(retryIndex: number): number {
+  const delayMs = getBackoffDelayMs(retryIndex);
+  return retryIndex < FAST_RETRY_COUNT ? Math.min(delayMs, MAX_FAST_RETRY_DELAY_MS) : delayMs;
+}
 
 /** Repeats the server's deletion requests until they succeed, across restarts. */
 export class ServerEraser {
@@ -26,7 +32,7 @@ export class ServerEraser {
       this.context,
       'erase incident on server',
       () => this.requestIncidentErasure(incidentId),
-      MAX_INCIDENT_RETRY_DELAY_MS,
+      getIncidentRetryDelayMs,
     );
   }
 

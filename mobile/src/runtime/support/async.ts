@@ -1,9 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import type { RuntimeContext } from '../RuntimeContext';
 
-const FAST_RETRY_COUNT = 100;
-const SLOW_RETRY_DELAY_MS = 10 * MINUTE_MS;
-
 /** Runs work that the caller continues without. A failure is logged and gives `undefined`. */
 export async function tryOperation<Result>(
   { adapters }: RuntimeContext,
@@ -23,24 +20,22 @@ export function runDetached(context: RuntimeContext, operation: string, run: () 
   void tryOperation(context, operation, run);
 }
 
-/**
- * Starts `run` now and repeats it after each failure, doubling the delay up to `maxDelayMs`. After
- * `FAST_RETRY_COUNT` failures the fault is a lasting one, and the delay is `SLOW_RETRY_DELAY_MS`.
- */
+/** Doubles from one second to one minute. */
+export function getBackoffDelayMs(retryIndex: number): number {
+  return Math.min(SECOND_MS * 2 ** retryIndex, MINUTE_MS);
+}
+
+/** Starts `run` now and repeats it after each failure. */
 export function retryUntilSuccess(
   { adapters, clock }: RuntimeContext,
   operation: string,
   run: () => Promise<void>,
-  maxDelayMs: number = MINUTE_MS,
+  getDelayMs: (retryIndex: number) => number = getBackoffDelayMs,
 ): void {
-  const runAttempt = (failureCount: number): void => {
+  const runAttempt = (retryIndex: number): void => {
     run().catch((error: unknown) => {
       adapters.logger.logFailure(operation, error);
-      const delayMs =
-        failureCount < FAST_RETRY_COUNT
-          ? Math.min(SECOND_MS * 2 ** failureCount, maxDelayMs)
-          : SLOW_RETRY_DELAY_MS;
-      clock.startTimer(delayMs, () => runAttempt(failureCount + 1));
+      clock.startTimer(getDelayMs(retryIndex), () => runAttempt(retryIndex + 1));
     });
   };
   runAttempt(0);
