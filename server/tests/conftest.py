@@ -74,7 +74,7 @@ def build_app(base_settings, monkeypatch):
     monkeypatch.setattr("mileflare_server.results.RESULT_TIMEOUT_SECONDS", 0)
     engines = []
 
-    def build(**overrides):
+    def build_migrated_app(**overrides):
         app = create_app(Settings(**base_settings | overrides))
         app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
         with app.app_context():
@@ -82,7 +82,7 @@ def build_app(base_settings, monkeypatch):
             engines.append(db.engine)
         return app
 
-    yield build
+    yield build_migrated_app
     for engine in engines:
         engine.dispose()
 
@@ -99,11 +99,11 @@ def client(app):
 
 @pytest.fixture
 def advance_clock(monkeypatch):
-    def advance(seconds):
+    def add_seconds(seconds):
         get_previous_time = time.time
         monkeypatch.setattr(time, "time", lambda: get_previous_time() + seconds)
 
-    return advance
+    return add_seconds
 
 
 @pytest.fixture
@@ -123,7 +123,7 @@ def deployment(tmp_path, base_settings, app):
     timing = {"queue_poll_seconds": 0.2, "retry_delay_seconds": 0.2}
     deployment = Deployment(tmp_path, base_settings | timing)
     yield deployment
-    deployment.kill()
+    deployment.kill_processes()
     print(deployment.read_log())
 
 
@@ -132,7 +132,7 @@ def open_socket():
     """Connect a Socket.IO client, and return the list that collects its `sms_status` events."""
     sockets = []
 
-    def connect(base_url, auth):
+    def connect_socket(base_url, auth):
         events = []
         socket = socketio.Client(reconnection=False, request_timeout=60)
         socket.on("sms_status", events.append)
@@ -140,6 +140,6 @@ def open_socket():
         sockets.append(socket)
         return events
 
-    yield connect
+    yield connect_socket
     for socket in sockets:
         socket.disconnect()

@@ -39,7 +39,7 @@ bodies = st.one_of(
 @property_settings
 @given(body=bodies)
 def test_arbitrary_body_gets_a_status_or_a_client_error(client, body):
-    response = client.request("POST", "/sms", data=body, content_type="application/json")
+    response = client.send_request("POST", "/sms", data=body, content_type="application/json")
 
     if response.status_code == 200:
         assert response.json["status"] in {"sent", "failed"}
@@ -52,4 +52,4 @@ def test_arbitrary_body_gets_a_status_or_a_client_error(client, body):
 @given(incident_id=st.text(st.characters(codec="utf-8", exclude_characters="/"), min_size=1))
 @example(incident_id="\x00")
 def test_deleting_an_arbitrary_incident_returns_204(client, incident_id):
-    assert client.request("DELETE", f"/incidents/{quote(incident_id)}").status_code == 204
+    assert client.send_request("DELETE", f"/incidents/{quote(incident_id)}").status_code == 204

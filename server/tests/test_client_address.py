@@ -21,9 +21,9 @@ def test_address_limit_applies_per_subscriber(
     build_app, first_address, second_address, expected_status
 ):
     app = build_app(max_installations_per_address=1)
-    AppClient(app, first_address).register()
+    AppClient(app, first_address).register_token()
 
-    assert AppClient(app, second_address).register().status_code == expected_status
+    assert AppClient(app, second_address).register_token().status_code == expected_status
 
 
 @pytest.mark.parametrize(
@@ -39,6 +39,8 @@ def test_forwarded_address_is_trusted_only_from_configured_proxies(
     build_app, proxy_count, first_header, second_header, expected_status
 ):
     app = build_app(max_installations_per_address=1, trusted_proxy_count=proxy_count)
-    AppClient(app, forwarded_for=first_header).register()
+    AppClient(app, forwarded_for=first_header).register_token()
 
-    assert AppClient(app, forwarded_for=second_header).register().status_code == expected_status
+    assert (
+        AppClient(app, forwarded_for=second_header).register_token().status_code == expected_status
+    )

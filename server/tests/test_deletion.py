@@ -13,19 +13,19 @@ each_delete_route = pytest.mark.parametrize("path", ["/me", "/incidents/incident
 def test_delete_returns_204_every_time(client, path):
     client.post_sms()
 
-    assert [client.request("DELETE", path).status_code for _ in range(2)] == [204, 204]
+    assert [client.send_request("DELETE", path).status_code for _ in range(2)] == [204, 204]
 
 
 @each_delete_route
 def test_delete_does_not_register_an_unknown_token(app, client, path):
-    assert client.request("DELETE", path).status_code == 204
+    assert client.send_request("DELETE", path).status_code == 204
     assert list_rows(app, Installation) == []
 
 
 @each_delete_route
 @pytest.mark.usefixtures("queued_message")
 def test_delete_stops_a_queued_message(app, client, smtp, path):
-    client.request("DELETE", path)
+    client.send_request("DELETE", path)
 
     run_job(app, requeue_due_messages)
 
@@ -37,7 +37,7 @@ def test_delete_keeps_the_messages_of_other_installations(app, queued_message, p
     other_client = AppClient(app)
     other_client.post_sms()
 
-    other_client.request("DELETE", path)
+    other_client.send_request("DELETE", path)
 
     assert [message.id for message in list_rows(app, Message)] == [queued_message.id]
 
@@ -45,7 +45,7 @@ def test_delete_keeps_the_messages_of_other_installations(app, queued_message, p
 def test_delete_me_erases_every_row_of_the_installation(app, client):
     client.post_sms()
 
-    client.request("DELETE", "/me")
+    client.send_request("DELETE", "/me")
 
     assert [list_rows(app, model) for model in (Installation, Message, MessageUsage)] == [[]] * 3
 
@@ -54,14 +54,14 @@ def test_delete_incident_keeps_other_incidents(app, client):
     client.post_sms()
     client.post_sms(incidentId="incident-2")
 
-    client.request("DELETE", "/incidents/incident-1")
+    client.send_request("DELETE", "/incidents/incident-1")
 
     assert [message.incident_id for message in list_rows(app, Message)] == ["incident-2"]
 
 
 @pytest.mark.usefixtures("queued_message")
 def test_retraction_is_sent_after_its_incident_is_deleted(client, smtp):
-    client.request("DELETE", "/incidents/incident-1")
+    client.send_request("DELETE", "/incidents/incident-1")
 
     assert client.post_sms(text="Dana Reyes is OK.").json == SENT
     assert smtp.get_texts() == ["Dana Reyes is OK."]

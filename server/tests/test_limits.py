@@ -68,7 +68,7 @@ def test_deleting_an_incident_keeps_its_counts(build_app):
     client = AppClient(build_app(max_messages_per_day=1))
     client.post_sms()
 
-    client.request("DELETE", "/incidents/incident-1")
+    client.send_request("DELETE", "/incidents/incident-1")
 
     assert get_error(client.post_sms()) == MESSAGE_LIMIT_ERROR
 
@@ -77,7 +77,7 @@ def test_registering_after_deletion_counts_as_a_new_installation(build_app):
     client = AppClient(build_app(max_installations_per_address=1))
     client.post_sms()
 
-    client.request("DELETE", "/me")
+    client.send_request("DELETE", "/me")
 
     assert get_error(client.post_sms()) == INSTALLATION_LIMIT_ERROR
     assert list_rows(client.app, Installation) == []
@@ -93,17 +93,17 @@ def test_counts_expire_after_24_hours(build_app, advance_clock, hours, expected_
     run_job(app, purge_expired_records)
 
     assert client.post_sms(text="Update.").status_code == expected_status
-    assert AppClient(app).register().status_code == expected_status
+    assert AppClient(app).register_token().status_code == expected_status
 
 
 def test_others_at_the_same_address_cannot_block_a_registered_installation(build_app):
     app = build_app(max_messages_per_day=1, max_installations_per_address=2)
     client, other_client = AppClient(app), AppClient(app)
-    client.register()
+    client.register_token()
 
     other_client.post_sms()
     assert get_error(other_client.post_sms(text="Second.")) == MESSAGE_LIMIT_ERROR
-    assert get_error(AppClient(app).register()) == INSTALLATION_LIMIT_ERROR
+    assert get_error(AppClient(app).register_token()) == INSTALLATION_LIMIT_ERROR
 
     assert client.post_sms().json == SENT
 

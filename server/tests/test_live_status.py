@@ -7,10 +7,10 @@ from .support.network import wait_until
 
 
 def test_status_event_reaches_only_the_owning_installation(deployment, smtp, open_socket):
-    base_url = deployment.start()
+    base_url = deployment.start_server()
     client, other_client = HttpClient(), HttpClient()
-    client.register(base_url)
-    other_client.register(base_url)
+    client.register_token(base_url)
+    other_client.register_token(base_url)
     events = open_socket(base_url, {"token": client.token})
     other_events = open_socket(base_url, {"token": other_client.token})
 
@@ -49,7 +49,7 @@ def open_websocket(base_url):
 
 def test_post_sms_succeeds_with_the_maximum_of_open_sockets(deployment):
     deployment.settings |= {"max_socket_count": 60}
-    base_url, client = deployment.start(), HttpClient()
+    base_url, client = deployment.start_server(), HttpClient()
 
     sockets = [open_websocket(base_url) for _ in range(61)]
 

@@ -21,7 +21,7 @@ def test_two_web_processes_and_two_workers_send_each_message_once(deployment, sm
     deployment.start_worker()
     base_urls = [deployment.start_web(), deployment.start_web()]
     client = HttpClient()
-    client.register(base_urls[0])
+    client.register_token(base_urls[0])
     event_lists = [open_socket(base_url, {"token": client.token}) for base_url in base_urls]
     texts = [f"Text {index:02}." for index in range(25)]
 

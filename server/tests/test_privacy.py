@@ -62,7 +62,7 @@ def test_delete_me_erases_the_bytes_from_the_sqlite_files(sqlite_client, smtp, t
     values = [*PERSONAL_DATA, token_hash, "incident-1"]
     assert find_values(read_sqlite_files(tmp_path), values) == values
 
-    sqlite_client.request("DELETE", "/me")
+    sqlite_client.send_request("DELETE", "/me")
 
     assert find_values(read_sqlite_files(tmp_path), values) == []
 
@@ -78,7 +78,7 @@ def test_delete_me_erases_copies_in_unallocated_sqlite_space(sqlite_client, tmp_
             PRAGMA secure_delete = ON;
         """)
 
-    sqlite_client.request("DELETE", "/me")
+    sqlite_client.send_request("DELETE", "/me")
 
     assert find_values(read_sqlite_files(tmp_path), ["incident-1"]) == []
 
@@ -97,7 +97,7 @@ def test_database_error_is_logged_without_personal_data(app, client, caplog):
 
 
 def test_server_log_holds_no_token_text_or_number(deployment, smtp, open_socket):
-    base_url, client = deployment.start(), HttpClient()
+    base_url, client = deployment.start_server(), HttpClient()
     client.post_sms(base_url)
     open_socket(base_url, {"token": client.token})
     wait_until(lambda: "finished: sent" in deployment.read_log())

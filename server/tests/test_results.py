@@ -22,7 +22,7 @@ def test_waiting_request_is_woken_by_a_worker_in_its_process(
 
 
 def test_waiting_request_reports_a_deleted_message_as_failed(app, client, queued_message):
-    client.request("DELETE", "/me")
+    client.send_request("DELETE", "/me")
 
     with app.app_context():
         assert wait_for_result(queued_message.id) == ("failed", "message_deleted")

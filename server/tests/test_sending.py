@@ -74,7 +74,7 @@ def test_short_number_is_sent_to_its_mailbox(build_app, smtp):
 def test_get_me_lists_countries_and_short_numbers(build_app):
     app = build_app(allowed_countries="GB, IE", short_number_mailboxes={"999": "a@center.test"})
 
-    response = AppClient(app).register()
+    response = AppClient(app).register_token()
 
     assert response.json == {"allowedCountries": ["GB", "IE"], "shortNumbers": ["999"]}
 

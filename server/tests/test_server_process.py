@@ -12,7 +12,7 @@ from .support.network import wait_until
 
 
 def test_50_concurrent_identical_requests_send_one_mail(deployment, smtp):
-    base_url, client = deployment.start(), HttpClient()
+    base_url, client = deployment.start_server(), HttpClient()
 
     with ThreadPoolExecutor(50) as executor:
         results = list(executor.map(client.post_sms, [base_url] * 50))
@@ -24,7 +24,7 @@ def test_50_concurrent_identical_requests_send_one_mail(deployment, smtp):
 
 def test_send_that_outlasts_its_lease_is_not_duplicated(deployment, smtp):
     deployment.settings |= {"lease_seconds": 3, "smtp_timeout_seconds": 60}
-    base_url, client = deployment.start(), HttpClient()
+    base_url, client = deployment.start_server(), HttpClient()
     smtp.is_paused = True
 
     assert client.post_sms(base_url) == QUEUED
@@ -36,7 +36,7 @@ def test_send_that_outlasts_its_lease_is_not_duplicated(deployment, smtp):
 
 
 def test_queued_message_is_sent_when_smtp_is_back(deployment, smtp):
-    base_url = deployment.start()
+    base_url = deployment.start_server()
     smtp.stop()
     assert HttpClient().post_sms(base_url) == QUEUED
 
@@ -56,7 +56,7 @@ def post_until_disconnected(base_url, statuses):
 
 def test_sigkill_under_load_loses_no_acknowledged_message(deployment, smtp):
     deployment.settings |= {"lease_seconds": 2, "smtp_connection_count": 8}
-    base_url = deployment.start()
+    base_url = deployment.start_server()
     statuses = {}
     with ThreadPoolExecutor(24) as executor:
         for _ in range(24):
@@ -67,13 +67,13 @@ def test_sigkill_under_load_loses_no_acknowledged_message(deployment, smtp):
             smtp.is_paused = True
             wait_until(lambda: list(statuses.values()).count("queued") >= 24)
         finally:
-            deployment.kill()
+            deployment.kill_processes()
     smtp.stop()
     assert statuses.keys() - set(smtp.get_texts())
 
     smtp.is_paused = False
     smtp.start()
-    deployment.start()
+    deployment.start_server()
 
     wait_until(lambda: statuses.keys() <= set(smtp.get_texts()))
     texts = smtp.get_texts()
@@ -81,7 +81,7 @@ def test_sigkill_under_load_loses_no_acknowledged_message(deployment, smtp):
 
 
 def test_sigterm_stops_the_server_without_an_error(deployment):
-    HttpClient().post_sms(deployment.start())
+    HttpClient().post_sms(deployment.start_server())
 
     for process in deployment.processes:
         process.terminate()

@@ -109,7 +109,7 @@ def test_unknown_field_is_ignored(client):
     ],
 )
 def test_malformed_body_is_rejected(client, body, expected_error):
-    response = client.request("POST", "/sms", data=body, content_type="application/json")
+    response = client.send_request("POST", "/sms", data=body, content_type="application/json")
 
     assert get_error(response) == expected_error
 
@@ -124,7 +124,7 @@ def test_malformed_body_is_rejected(client, body, expected_error):
     ],
 )
 def test_framework_errors_have_the_common_shape(client, method, path, expected_error):
-    assert get_error(client.request(method, path)) == expected_error
+    assert get_error(client.send_request(method, path)) == expected_error
 
 
 @pytest.mark.parametrize(

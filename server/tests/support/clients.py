@@ -34,14 +34,14 @@ class AppClient(Client):
         if forwarded_for:
             self.headers["X-Forwarded-For"] = forwarded_for
 
-    def request(self, method, path, **options):
+    def send_request(self, method, path, **options):
         return self._client.open(path, method=method, headers=self.headers, **options)
 
     def post_sms(self, **fields):
-        return self.request("POST", "/sms", json=SMS_REQUEST | fields)
+        return self.send_request("POST", "/sms", json=SMS_REQUEST | fields)
 
-    def register(self):
-        return self.request("GET", "/me")
+    def register_token(self):
+        return self.send_request("GET", "/me")
 
 
 class HttpClient(Client):
@@ -54,7 +54,7 @@ class HttpClient(Client):
         response.raise_for_status()
         return response.json()
 
-    def register(self, base_url):
+    def register_token(self, base_url):
         requests.get(f"{base_url}/me", headers=self.headers, timeout=60).raise_for_status()
 
 

@@ -19,11 +19,11 @@ class Deployment:
         self.log_path = directory / "server.log"
         self.processes = []
 
-    def migrate(self):
+    def migrate_database(self):
         process = self.start_process("flask --app mileflare_server.app db upgrade")
         assert process.wait() == 0, self.read_log()
 
-    def start(self):
+    def start_server(self):
         """Start one web process, and a worker if it needs one. Return the base URL."""
         if self.settings.get("redis_url"):
             self.start_worker()
@@ -60,7 +60,7 @@ class Deployment:
         self.processes.append(process)
         return process
 
-    def kill(self):
+    def kill_processes(self):
         for process in self.processes:
             kill_process_group(process)
 

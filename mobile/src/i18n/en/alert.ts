@@ -46,7 +46,7 @@ export const alert = {
   },
 
   location: {
-    near: 'Near {{place}}',
+    near: 'Near {{location}}',
     approximate: 'Last known position',
     locating: { title: 'Finding your location…', message: 'This takes a few seconds' },
     notFound: { title: 'No location yet', message: 'We’ll keep looking' },

@@ -58,7 +58,7 @@ export const call = {
     callAgain: 'Call {{name}} again',
     useOtherPhone: 'Call {{name}} on this number from another phone.',
     insurer: 'Insurer',
-    place: { fresh: 'You’re at {{place}}', approx: 'You were last near {{place}}' },
+    location: { fresh: 'You’re at {{location}}', approx: 'You were last near {{location}}' },
     noContacts: {
       title: 'No one to call',
       message:

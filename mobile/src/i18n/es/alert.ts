@@ -49,7 +49,7 @@ export const alert: Translation<typeof english> = {
   },
 
   location: {
-    near: 'Cerca de {{place}}',
+    near: 'Cerca de {{location}}',
     approximate: 'Última posición conocida',
     locating: { title: 'Buscando tu ubicación…', message: 'Tarda unos segundos' },
     notFound: { title: 'Aún sin ubicación', message: 'Seguimos buscando' },

@@ -67,7 +67,7 @@ export const call: Translation<typeof english> = {
     callAgain: 'Volver a llamar a {{name}}',
     useOtherPhone: 'Llama a {{name}} a este número desde otro teléfono.',
     insurer: 'Aseguradora',
-    place: { fresh: 'Estás en {{place}}', approx: 'Estabas cerca de {{place}}' },
+    location: { fresh: 'Estás en {{location}}', approx: 'Estabas cerca de {{location}}' },
     noContacts: {
       title: 'Nadie a quien llamar',
       message:

@@ -32,12 +32,12 @@ function describeLocation(
       subtitle: t(`alert.location.${status}.message`),
     };
   }
-  const place = fix.address?.street ?? formatCoordinates(fix);
+  const locationText = fix.address?.street ?? formatCoordinates(fix);
   if (status === 'approx') {
     return {
       icon: 'map-pin',
       tone: 'warning',
-      title: t('alert.location.near', { place }),
+      title: t('alert.location.near', { location: locationText }),
       subtitle: joinDetails(
         t('alert.location.approximate'),
         formatRelativeTime(t, fix.timestamp, now).toLowerCase(),
@@ -46,7 +46,7 @@ function describeLocation(
   }
   const accuracy = formatAccuracy(t, fix.accuracyM);
   const position = isNarrow ? joinLines(formatCoordinates(fix), accuracy) : formatPosition(t, fix);
-  return { icon: 'map-pin', title: place, subtitle: fix.address ? position : accuracy };
+  return { icon: 'map-pin', title: locationText, subtitle: fix.address ? position : accuracy };
 }
 
 export function LocationCard({ incident }: IncidentProps): ReactElement {

@@ -15,9 +15,7 @@ export function describeLocation(t: TFunction, incident: Incident): string {
   const position = getIncidentPosition(incident);
   if (position === null) return t('incidents.location.none');
   const location = incident.address ?? formatCoordinates(position);
-  return incident.locationQuality === 'approx'
-    ? t('alert.location.near', { place: location })
-    : location;
+  return incident.locationQuality === 'approx' ? t('alert.location.near', { location }) : location;
 }
 
 export function describeHeading(t: TFunction, { headingDeg }: Incident): string | null {

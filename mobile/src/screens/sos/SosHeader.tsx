@@ -34,7 +34,9 @@ function describeRecentCall(t: TFunction, call: Delivery, name: string): StatusH
 
 function describeLocation(t: TFunction, { status, fix }: IncidentLocation): string {
   if (fix === null) return t(`alert.location.${status}.title`);
-  return t(`call.sos.place.${status}`, { place: fix.address?.street ?? formatCoordinates(fix) });
+  return t(`call.sos.location.${status}`, {
+    location: fix.address?.street ?? formatCoordinates(fix),
+  });
 }
 
 function describeVehicle(t: TFunction, { vehicleDesc, plate }: Profile): string {
