@@ -59,7 +59,7 @@ export class FaultTimeline {
   }
 
   /** The clock's jumps in a period that a new process cannot distinguish from time passing. */
-  listUnrecordedJumpsMs(startMs: number, endMs: number): number[] {
+  private listUnrecordedJumpsMs(startMs: number, endMs: number): number[] {
     const isUnrecorded = (atMs: number): boolean => {
       const recordedAtMs = Math.min(endMs, this.getStorageAccessMs(atMs + CHECKPOINT_INTERVAL_MS));
       return this.listDowntimes().some(

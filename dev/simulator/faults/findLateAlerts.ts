@@ -59,10 +59,15 @@ function findLateAlertsTo(input: InvariantInput, to: string): string[] {
     ),
   );
   const failures: string[] = [];
-  for (const alert of input.alerts.filter(({ kind }) => kind === 'crash')) {
-    const deadlineMs = Math.min(
-      ...CHANNELS.map((channel) => getDeadlineMs(input, alert, channel, to)),
-    );
+  const crashes = input.alerts
+    .filter(({ kind }) => kind === 'crash')
+    .map((alert) => ({
+      alert,
+      deadlineMs: Math.min(...CHANNELS.map((channel) => getDeadlineMs(input, alert, channel, to))),
+    }))
+    // The earliest deadline is matched first, because it has the fewest candidates.
+    .sort((first, second) => first.deadlineMs - second.deadlineMs);
+  for (const { alert, deadlineMs } of crashes) {
     if (!isRequiredAt(input, alert, deadlineMs)) continue;
     const candidates = [...submissions].filter(
       ({ atMs }) => atMs >= alert.receivedAtMs && atMs <= deadlineMs,

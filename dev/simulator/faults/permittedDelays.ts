@@ -13,10 +13,8 @@ const NATIVE_RESULT_TIMEOUT_MS = 5000;
 const FIRST_NATIVE_REPEAT_DELAY_MS = 30_000;
 
 function listRepeatedCountdowns({ timeline }: InvariantInput, alert: ExpectedAlert): Interval[] {
-  // A clock that was set back during the gap hides the gap's length.
   const mayBeLongGap = ({ startMs, endMs }: Interval): boolean =>
-    timeline.getApparentAgeMs(startMs, endMs) > LONG_GAP_MS ||
-    timeline.listUnrecordedJumpsMs(startMs, endMs).some((jumpMs) => jumpMs < 0);
+    timeline.getApparentAgeMs(startMs, endMs) > LONG_GAP_MS;
   return timeline
     .listDowntimes()
     .filter((downtime) => downtime.startMs >= alert.receivedAtMs && mayBeLongGap(downtime))

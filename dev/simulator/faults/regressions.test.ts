@@ -1,4 +1,9 @@
-import { buildPacket, MAYA_NUMBER, SAMPLE_DRIVER } from '../../../mobile/test/builders';
+import {
+  buildPacket,
+  FIVE_CONTACTS,
+  MAYA_NUMBER,
+  SAMPLE_DRIVER,
+} from '../../../mobile/test/builders';
 import { formatHex } from '../../../mobile/test/fakes/encodePacket';
 import { checkSchedule } from './checkSchedule';
 
@@ -120,6 +125,41 @@ test('does not resume a deleted alert after a long storage outage and a restart'
     { atMs: 120_000, type: 'kill_process' },
     { atMs: 121_000, type: 'start_process' },
   ]);
+
+  expect(violations).toEqual([]);
+});
+
+test('counts downtime toward the SMS limit when the clock is set back during it', async () => {
+  const violations = await checkEvents(
+    [
+      { atMs: 0, type: 'set_location', lat: 37.4221, lon: -122.0841, accuracyM: 8 },
+      { atMs: 0, type: 'set_cellular_available', available: false },
+      { atMs: 0, type: 'set_internet_available', available: false },
+      { atMs: 1000, ...CRASH },
+      { atMs: 21_200, type: 'kill_process' },
+      { atMs: 22_000, type: 'change_clock', offsetMs: -3_600_000 },
+      { atMs: 34_000, type: 'set_cellular_available', available: true },
+      { atMs: 35_000, type: 'start_process' },
+    ],
+    {
+      profile: { ...SAMPLE_DRIVER, driverName: 'דנה רייס בן-אברהם הלוי מירושלים' },
+      contacts: FIVE_CONTACTS.slice(1).map(({ name, phoneE164 }) => ({ name, phone: phoneE164 })),
+    },
+  );
+
+  expect(violations).toEqual([]);
+});
+
+test('accepts two crashes that are sent in reverse order at their own retry intervals', async () => {
+  const violations = await checkEvents(
+    [
+      { atMs: 0, type: 'set_native_sms_mode', mode: 'error' },
+      { atMs: 0, ...CRASH },
+      { atMs: 324_000, ...CRASH, hex: formatHex(buildPacket({ uptimeMs: 924_000 })) },
+      { atMs: 945_000, type: 'set_native_sms_mode', mode: 'ok' },
+    ],
+    { contacts: [] },
+  );
 
   expect(violations).toEqual([]);
 });

@@ -27,7 +27,13 @@ export const EMPTY_JOURNAL: AlertJournal = {
   serverDeletionIds: [],
 };
 
-/** The runtime's time at its latest write, and how far that was ahead of the wall clock. */
-export const clockCheckpointSchema = z.object({ savedAt: z.number(), offsetMs: z.number() });
+export const clockCheckpointSchema = z.object({
+  /** The runtime's time at its latest write. */
+  savedAt: z.number(),
+  /** How far `savedAt` was ahead of the wall clock. */
+  offsetMs: z.number(),
+  /** The monotonic time at `savedAt`. */
+  elapsedMs: z.number(),
+});
 
 export type ClockCheckpoint = z.infer<typeof clockCheckpointSchema>;

@@ -38,12 +38,18 @@ export class SteadyClock {
 
   createCheckpoint(): ClockCheckpoint {
     const savedAt = this.getTime();
-    return { savedAt, offsetMs: savedAt - this.clock.getWallTime() };
+    return {
+      savedAt,
+      offsetMs: savedAt - this.clock.getWallTime(),
+      elapsedMs: this.clock.getElapsedMs(),
+    };
   }
 
   /** The current time in an earlier process's time base, which is never before its last write. */
-  getCheckpointTime({ savedAt, offsetMs }: ClockCheckpoint): Timestamp {
-    return Math.max(savedAt, this.clock.getWallTime() + offsetMs);
+  getCheckpointTime({ savedAt, offsetMs, elapsedMs }: ClockCheckpoint): Timestamp {
+    // A reboot restarts the monotonic clock, so its difference is only a lower bound.
+    const minGapMs = Math.max(0, Math.floor(this.clock.getElapsedMs() - elapsedMs));
+    return Math.max(savedAt + minGapMs, this.clock.getWallTime() + offsetMs);
   }
 
   setTime(now: Timestamp): void {
