@@ -38,6 +38,14 @@ export class FaultTimeline {
     return downtimes;
   }
 
+  /** The latest time up to `atMs` at which storage accepted writes. */
+  getLastWritableMs(atMs: number): number {
+    const outage = this.storageOutages.find(
+      ({ startMs, endMs }) => startMs <= atMs && atMs < endMs + STORAGE_RETRY_DELAY_MS,
+    );
+    return outage?.startMs ?? atMs;
+  }
+
   /** Whether a change at `changedAtMs` was, by `atMs`, killed before storage could accept it. */
   mayBeLost(changedAtMs: number, atMs: number = Infinity): boolean {
     const killMs = this.processOutages.find(({ startMs }) => startMs >= changedAtMs)?.startMs;

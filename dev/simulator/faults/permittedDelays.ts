@@ -13,8 +13,9 @@ const NATIVE_RESULT_TIMEOUT_MS = 5000;
 const FIRST_NATIVE_REPEAT_DELAY_MS = 30_000;
 
 function listRepeatedCountdowns({ timeline }: InvariantInput, alert: ExpectedAlert): Interval[] {
+  // A new process cannot know how long the previous one ran after its last write.
   const mayBeLongGap = ({ startMs, endMs }: Interval): boolean =>
-    timeline.getApparentAgeMs(startMs, endMs) > LONG_GAP_MS;
+    timeline.getApparentAgeMs(timeline.getLastWritableMs(startMs), endMs) > LONG_GAP_MS;
   return timeline
     .listDowntimes()
     .filter((downtime) => downtime.startMs >= alert.receivedAtMs && mayBeLongGap(downtime))

@@ -163,3 +163,20 @@ test('accepts two crashes that are sent in reverse order at their own retry inte
 
   expect(violations).toEqual([]);
 });
+
+test('accepts a repeated countdown when the last write, not the kill, is over 5 minutes old', async () => {
+  const violations = await checkEvents(
+    [
+      { atMs: 0, type: 'set_cellular_available', available: false },
+      { atMs: 1000, ...CRASH },
+      { atMs: 39_000, type: 'set_storage_available', available: false },
+      { atMs: 57_000, type: 'kill_process' },
+      { atMs: 67_000, type: 'start_process' },
+      { atMs: 68_000, type: 'set_cellular_available', available: true },
+      { atMs: 342_000, type: 'set_storage_available', available: true },
+    ],
+    { contacts: [] },
+  );
+
+  expect(violations).toEqual([]);
+});
