@@ -180,3 +180,19 @@ test('accepts a repeated countdown when the last write, not the kill, is over 5 
 
   expect(violations).toEqual([]);
 });
+
+test.each(['crash', 'sos'])(
+  'handles a repeated %s packet once when it ends a test alert after a clock change',
+  async (type) => {
+    const packet = { type: 'receive_packet', hex: formatHex(buildPacket({ type })) };
+
+    const violations = await checkEvents([
+      { atMs: 1000, type: 'start_test_alert' },
+      { atMs: 1300, type: 'change_clock', offsetMs: 90_000_000 },
+      { atMs: 2000, ...packet },
+      { atMs: 3000, ...packet },
+    ]);
+
+    expect(violations).toEqual([]);
+  },
+);

@@ -50,6 +50,8 @@ export class PacketHandler {
       incidents.updateJournal({
         handledEvents: [...handledEvents, { bleId, type, uptimeMs, receivedAt, incidentId }],
       });
+      // Ending the test any earlier would unpin the clock, which could jump after `receivedAt`.
+      this.testAlert.endTest();
     }
     return event;
   }
@@ -64,7 +66,6 @@ export class PacketHandler {
 
   private startIncident(type: 'crash' | 'sos', event: DeviceEvent, receivedAt: Timestamp): string {
     refreshRegionAndLock(this.context);
-    this.testAlert.endTest();
     const incident = {
       ...createIncident(this.context.adapters.random.createId(), type, receivedAt),
       severity: event.severity,
