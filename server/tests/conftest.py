@@ -58,9 +58,9 @@ def broker_settings():
 def smtp(request, tmp_path):
     """A running listener. An indirect parameter selects its security mode."""
     listener = SmtpListener(tmp_path, security=getattr(request, "param", "starttls"))
-    listener.start()
+    listener.start_listening()
     yield listener
-    listener.stop()
+    listener.stop_listening()
 
 
 @pytest.fixture

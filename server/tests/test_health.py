@@ -18,7 +18,7 @@ def test_health_reports_ok(app):
 
 
 def test_health_is_degraded_while_smtp_is_down(app, smtp):
-    smtp.stop()
+    smtp.stop_listening()
 
     response = get_health(app)
 
@@ -45,6 +45,6 @@ def test_health_returns_503_without_the_database(app):
 
 def test_health_caches_the_smtp_probe(app, smtp):
     get_health(app)
-    smtp.stop()
+    smtp.stop_listening()
 
     assert get_health(app).json["smtp"] == "ok"

@@ -56,7 +56,7 @@ def test_purge_erases_a_sent_text_from_the_sqlite_files(sqlite_client, tmp_path)
 
 
 def test_delete_me_erases_the_bytes_from_the_sqlite_files(sqlite_client, smtp, tmp_path):
-    smtp.stop()
+    smtp.stop_listening()
     sqlite_client.post_sms()
     token_hash = hashlib.sha256(sqlite_client.token.encode()).hexdigest()
     values = [*PERSONAL_DATA, token_hash, "incident-1"]

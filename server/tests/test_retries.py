@@ -85,12 +85,12 @@ def test_retries_expire_15_minutes_after_the_request(app, smtp, advance_clock):
 
 
 def test_repeated_request_extends_the_retry_window(app, client, smtp, advance_clock):
-    smtp.stop()
+    smtp.stop_listening()
     client.post_sms()
     advance_clock(13 * 60)
     client.post_sms()
     advance_clock(13 * 60)
-    smtp.start()
+    smtp.start_listening()
 
     run_job(app, requeue_due_messages)
 

@@ -37,10 +37,10 @@ def test_send_that_outlasts_its_lease_is_not_duplicated(deployment, smtp):
 
 def test_queued_message_is_sent_when_smtp_is_back(deployment, smtp):
     base_url = deployment.start_server()
-    smtp.stop()
+    smtp.stop_listening()
     assert HttpClient().post_sms(base_url) == QUEUED
 
-    smtp.start()
+    smtp.start_listening()
     wait_until(lambda: smtp.mails)
 
     assert smtp.get_texts() == [TEXT]
@@ -68,11 +68,11 @@ def test_sigkill_under_load_loses_no_acknowledged_message(deployment, smtp):
             wait_until(lambda: list(statuses.values()).count("queued") >= 24)
         finally:
             deployment.kill_processes()
-    smtp.stop()
+    smtp.stop_listening()
     assert statuses.keys() - set(smtp.get_texts())
 
     smtp.is_paused = False
-    smtp.start()
+    smtp.start_listening()
     deployment.start_server()
 
     wait_until(lambda: statuses.keys() <= set(smtp.get_texts()))

@@ -11,12 +11,12 @@ REQUIRED_VARIABLES = {
 
 @pytest.fixture
 def load_environment(monkeypatch):
-    def load(**variables):
+    def load_variables(**variables):
         for name, value in (REQUIRED_VARIABLES | variables).items():
             monkeypatch.setenv(name, value)
         return load_settings()
 
-    return load
+    return load_variables
 
 
 def test_defaults_are_restrictive(load_environment):

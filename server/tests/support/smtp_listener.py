@@ -83,7 +83,7 @@ class SmtpListener:
             "mail_to_template": "{digits}@sms.test",
         }
 
-    def start(self):
+    def start_listening(self):
         tls_options = {
             "starttls": {"tls_context": self._tls_context, "auth_required": True},
             "tls": {"ssl_context": self._tls_context, "auth_require_tls": False},
@@ -100,7 +100,7 @@ class SmtpListener:
         )
         self._controller.start()
 
-    def stop(self):
+    def stop_listening(self):
         if self._controller:
             self.drop_connections()
             self._controller.stop()
